@@ -1,0 +1,15 @@
+export type CancelTimer = () => void;
+
+export interface Clock {
+  /** Returns epoch milliseconds. */
+  now(): number;
+  startTimer(callback: () => void, delayMs: number): CancelTimer;
+}
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  startTimer(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};

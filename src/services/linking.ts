@@ -1,0 +1,4 @@
+export interface LinkingService {
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+}
