@@ -1,0 +1,76 @@
+import type { LocalRecord, Photo, RecordMetadata, SyncState } from '@/domain/records';
+import { isServiceError } from '@/services/serviceError';
+
+import { getPhotoDirectory, getPhotoPath, type PhotoContext } from './photoContext';
+import { getSubjectRecord } from './photoRecords';
+
+export interface PhotoCleanup {
+  /** Removes the files of deleted photos, and deletes the user's photos of deleted records. */
+  removeDeletedPhotos(isCancelled: () => boolean): Promise<void>;
+}
+
+/** A deletion that is still pending can lose to a later edit, so it must not remove files. */
+function isDeletionSynced(record?: RecordMetadata & { syncState: SyncState }): boolean {
+  return record !== undefined && record.deleted && record.syncState === 'synced';
+}
+
+function getVersionKey(photo: Photo): string {
+  return `${photo.id}@${photo.updatedAt}`;
+}
+
+export function createPhotoCleanup(context: PhotoContext): PhotoCleanup {
+  const { user, teamId, records } = context;
+  const { files, photoStore } = context.services;
+  /** Lists each photo version that is cleaned up, so that a launch repeats no request. */
+  const logPath = `${getPhotoDirectory(context)}/cleaned-up.txt`;
+  let cleanedVersionKeys: Set<string> | undefined;
+
+  async function readLog(): Promise<Set<string>> {
+    const hasLog = await files.hasFile(logPath);
+    return new Set(hasLog ? (await files.readText(logPath)).split('\n') : []);
+  }
+
+  async function removeRemoteFile(photo: Photo): Promise<void> {
+    const teamOwnerId = records.state.getState().conversionFactors.get(teamId)?.createdBy;
+    const canRemove = user.id === photo.createdBy || user.id === teamOwnerId;
+    if (photo.remoteUrl === null || !canRemove) return;
+    try {
+      await photoStore.remove(photo.remoteUrl);
+    } catch (error) {
+      // A refusal is permanent, and retrying it would block every later photo.
+      if (!isServiceError(error, 'denied')) throw error;
+    }
+  }
+
+  async function cleanUpPhoto(photo: LocalRecord<'photos'>): Promise<void> {
+    if (!photo.deleted && photo.createdBy === user.id) {
+      await records.deleteRecord('photos', photo.id);
+      return;
+    }
+    await files.remove(getPhotoPath(context, photo.id));
+    if (photo.deleted) await removeRemoteFile(photo);
+  }
+
+  function listObsoletePhotos(): LocalRecord<'photos'>[] {
+    const collections = records.state.getState();
+    return collections.photos
+      .listAll()
+      .filter((photo) =>
+        isDeletionSynced(photo.deleted ? photo : getSubjectRecord(collections, photo)),
+      );
+  }
+
+  return {
+    async removeDeletedPhotos(isCancelled) {
+      const cleanedKeys = (cleanedVersionKeys ??= await readLog());
+      const photos = listObsoletePhotos().filter((photo) => !cleanedKeys.has(getVersionKey(photo)));
+      if (photos.length === 0) return;
+      for (const photo of photos) {
+        if (isCancelled()) break;
+        await cleanUpPhoto(photo);
+        cleanedKeys.add(getVersionKey(photo));
+      }
+      await files.writeFile(logPath, [...cleanedKeys].join('\n'));
+    },
+  };
+}

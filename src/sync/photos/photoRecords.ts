@@ -1,0 +1,44 @@
+import type { LocalRecord, Photo } from '@/domain/records';
+import type { RecordCollections } from '@/store/recordStoreTypes';
+
+/** Identifies the stack or field point that a photo belongs to. */
+export type PhotoSubject = Pick<Photo, 'recordType' | 'recordId'>;
+
+export type UploadState = 'queued' | 'uploaded' | 'failed';
+
+/** The message of each failed upload, keyed by photo id. */
+export type UploadErrors = ReadonlyMap<string, string>;
+
+export function getUploadState(photo: Photo, uploadErrors: UploadErrors): UploadState {
+  if (photo.remoteUrl !== null) return 'uploaded';
+  return uploadErrors.has(photo.id) ? 'failed' : 'queued';
+}
+
+export function getSubjectRecord(
+  collections: RecordCollections,
+  { recordType, recordId }: PhotoSubject,
+): LocalRecord<'stacks' | 'fieldPoints'> | undefined {
+  return (recordType === 'stack' ? collections.stacks : collections.fieldPoints).get(recordId);
+}
+
+/** Returns the photos of `subject`, newest first. */
+export function listSubjectPhotos<T extends Photo>(
+  photos: readonly T[],
+  { recordType, recordId }: PhotoSubject,
+): T[] {
+  return photos
+    .filter((photo) => photo.recordId === recordId && photo.recordType === recordType)
+    .sort((first, second) => second.takenAt - first.takenAt);
+}
+
+/** Returns the photos of `userId` that are not on the server and whose record still exists. */
+export function listPendingUploads(collections: RecordCollections, userId: string): Photo[] {
+  return collections.photos
+    .listActive()
+    .filter(
+      (photo) =>
+        photo.remoteUrl === null &&
+        photo.createdBy === userId &&
+        !getSubjectRecord(collections, photo)?.deleted,
+    );
+}
