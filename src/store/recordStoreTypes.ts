@@ -9,6 +9,8 @@ export interface RecordCollection<C extends CollectionName> {
   listAll(): readonly LocalRecord<C>[];
   /** Returns the records that are not deleted. */
   listActive(): readonly LocalRecord<C>[];
+  /** Returns the records whose `syncState` is `pending` or `error`, deleted ones included. */
+  listUnsynced(): readonly LocalRecord<C>[];
 }
 
 export type RecordCollections = { readonly [C in CollectionName]: RecordCollection<C> };
@@ -17,7 +19,8 @@ export type RecordChanges<C extends CollectionName> = Partial<RecordFields<C>>;
 
 /**
  * One user's copy of one team's records. Writes run one at a time. Each resolves, and changes
- * `state`, only after it is stored; a failed write rejects and changes nothing.
+ * `state`, only after it is stored; a failed write rejects and changes nothing. A write that the
+ * user may not make, and an update of a deleted record, reject with a message for the user.
  */
 export interface RecordStore {
   state: StoreApi<RecordCollections>;
