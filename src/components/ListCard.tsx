@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+
+import { MenuRow, type MenuRowProps } from './MenuRow';
+
+/** One record in a list. `accessory` is a right-aligned column, usually a figure and a tag. */
+export function ListCard({ accessory, style, ...rowProps }: MenuRowProps): ReactElement {
+  return (
+    <MenuRow
+      {...rowProps}
+      accessory={accessory && <View style={styles.accessory}>{accessory}</View>}
+      style={[styles.card, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 72,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: COLORS.surface,
+    ...SHADOWS.card,
+  },
+  accessory: { maxWidth: '50%', alignItems: 'flex-end', gap: SPACING.xs },
+});

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { CollectionName } from '@/domain/records';
+
+import { useConfirm, useToast } from './useFeedback';
+import { useTeamSession } from './useTeamSession';
+
+interface Deletion {
+  collection: CollectionName;
+  id: string;
+  /** Such as "stack A-12". */
+  recordName: string;
+  /** What the deletion changes, for the confirmation dialog. */
+  message: string;
+}
+
+/** Returns a function that confirms, deletes the screen's record and closes the screen. */
+export function useDeleteRecord(): (deletion: Deletion) => Promise<void> {
+  const navigation = useNavigation();
+  const { records } = useTeamSession();
+  const confirm = useConfirm();
+  const toast = useToast();
+  return async ({ collection, id, recordName, message }) => {
+    const title = `Delete ${recordName}?`;
+    if (!(await confirm({ title, message, confirmLabel: 'Delete', isDestructive: true }))) return;
+    try {
+      await records.deleteRecord(collection, id);
+      navigation.goBack();
+      toast.showSuccess(`Deleted ${recordName}`);
+    } catch (error) {
+      toast.showError(`Could not delete ${recordName}.`, error);
+    }
+  };
+}
