@@ -5,8 +5,11 @@ export const EMULATOR_PROJECT_ID = 'demo-sterwood';
 
 export const EMULATOR_LOOPBACK_HOST = '127.0.0.1';
 
+/** Lets the tests run their own emulators beside those of `npm run dev`. */
+const PORT_OFFSET = Number(process.env.EXPO_PUBLIC_EMULATOR_PORT_OFFSET ?? 0);
+
 export const EMULATOR_PORTS = {
-  auth: firebaseConfig.emulators.auth.port,
-  firestore: firebaseConfig.emulators.firestore.port,
-  functions: firebaseConfig.emulators.functions.port,
+  auth: firebaseConfig.emulators.auth.port + PORT_OFFSET,
+  firestore: firebaseConfig.emulators.firestore.port + PORT_OFFSET,
+  functions: firebaseConfig.emulators.functions.port + PORT_OFFSET,
 };
