@@ -21,6 +21,7 @@ import {
   createObjectGuard,
   createRangeGuard,
   isBoolean,
+  isObject,
   isString,
   type FieldGuards,
   type Guard,
@@ -141,14 +142,23 @@ const RECORD_GUARDS: { [C in CollectionName]: FieldGuards<RecordTypes[C]> } = {
   },
 };
 
-/**
- * Returns the name of the first field of `record` that does not match the type of `collection`,
- * or `null`. It checks what screens and reports rely on; forms and rules check the input limits.
- */
-export function findInvalidField(
-  collection: CollectionName,
-  record: Record<string, unknown>,
-): string | null {
+function findInvalidField(collection: CollectionName, record: object): string | undefined {
   const guards: Record<string, Guard<unknown>> = RECORD_GUARDS[collection];
-  return Object.keys(guards).find((field) => !guards[field]?.(record[field])) ?? null;
+  return Object.keys(guards).find((field) => !guards[field]?.(Reflect.get(record, field)));
+}
+
+/** Checks the types that screens and reports rely on. Forms and rules check the input limits. */
+export function isValidRecord<C extends CollectionName>(
+  collection: C,
+  record: unknown,
+): record is RecordTypes[C] {
+  return isObject(record) && findInvalidField(collection, record) === undefined;
+}
+
+export function assertValidRecord<C extends CollectionName>(
+  collection: C,
+  record: object,
+): asserts record is RecordTypes[C] {
+  const field = findInvalidField(collection, record);
+  if (field) throw new Error(`Field "${field}" of the ${collection} record is invalid.`);
 }

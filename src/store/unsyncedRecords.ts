@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, type CollectionName, type LocalRecord } from '@/domain/records';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
-import { listPendingUploads } from '@/sync/photos/photoRecords';
+import { listPendingUploads, type UploadErrors } from '@/sync/photos/photoRecords';
 
 import { readBuckets } from './recordStore/bucketStorage';
 import { groupIntoCollections } from './recordStore/loadRecords';
@@ -13,18 +13,22 @@ export type UnsyncedRecord = {
 
 /**
  * Returns the records that exist in this version only on the device. That includes a photo whose
- * record is synced but whose file is not uploaded.
+ * record is synced but whose file is not uploaded; its `syncState` is that of the upload.
  */
 export function listUnsyncedRecords(
   collections: RecordCollections,
   userId: string,
+  uploadErrors?: UploadErrors,
 ): UnsyncedRecord[] {
   const records = COLLECTION_NAMES.flatMap((collection) =>
     collections[collection].listUnsynced().map((record) => ({ collection, record })),
   );
   const photosAwaitingUpload = listPendingUploads(collections, userId)
     .filter(({ id }) => collections.photos.get(id)?.syncState === 'synced')
-    .map((photo) => ({ collection: 'photos', record: { ...photo, syncState: 'pending' } }));
+    .map((photo) => ({
+      collection: 'photos',
+      record: { ...photo, syncState: uploadErrors?.has(photo.id) ? 'error' : 'pending' },
+    }));
   return [...records, ...photosAwaitingUpload] as UnsyncedRecord[];
 }
 

@@ -1,16 +1,14 @@
 import isEqual from 'fast-deep-equal';
 
 import type { CollectionName, LocalRecord } from '@/domain/records';
-import { findInvalidField } from '@/domain/recordValidation';
-import { isObject } from '@/domain/typeGuards';
+import { isValidRecord } from '@/domain/recordValidation';
 
 /** Returns a server document as a synced record, or `null` if it is malformed. */
 export function parseRemoteRecord<C extends CollectionName>(
   collection: C,
   document: unknown,
 ): LocalRecord<C> | null {
-  if (!isObject(document) || findInvalidField(collection, document) !== null) return null;
-  return { ...document, syncState: 'synced' } as LocalRecord<C>;
+  return isValidRecord(collection, document) ? { ...document, syncState: 'synced' } : null;
 }
 
 /** A remote record replaces a synced one if they differ, and an unsynced one if it is later. */

@@ -1,6 +1,6 @@
 import { canDeleteRecord, canEditRecord } from '@/domain/permissions';
 import type { CollectionName, LocalRecord, RecordMetadata } from '@/domain/records';
-import { findInvalidField } from '@/domain/recordValidation';
+import { assertValidRecord } from '@/domain/recordValidation';
 import type { Team } from '@/domain/team';
 import type { AppServices } from '@/services/appServices';
 import type { RecordCollection, RecordStore } from '@/store/recordStoreTypes';
@@ -26,12 +26,9 @@ export function createRecordStore(options: RecordStoreOptions): RecordStore {
     getRecord: (current: RecordCollection<C>) => RecordMetadata,
   ): Promise<LocalRecord<C>> {
     const [savedRecord] = await database.writeRecords(collection, (current) => {
-      const record: Record<string, unknown> = { ...getRecord(current), syncState: 'pending' };
-      const invalidField = findInvalidField(collection, record);
-      if (invalidField !== null) {
-        throw new Error(`Field "${invalidField}" of the ${collection} record is invalid.`);
-      }
-      return [record as LocalRecord<C>] as const;
+      const record = getRecord(current);
+      assertValidRecord(collection, record);
+      return [{ ...record, syncState: 'pending' }] as const;
     });
     onSave();
     return savedRecord;

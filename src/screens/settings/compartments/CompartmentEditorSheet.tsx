@@ -1,0 +1,107 @@
+import { useFormik } from 'formik';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, type TextInput } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { getFieldProps } from '@/components/getFieldProps';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { SPACING } from '@/constants/theme';
+import { canEditRecord } from '@/domain/permissions';
+import type { Compartment } from '@/domain/records';
+import { useConfirm, useToast } from '@/hooks/useFeedback';
+import { useTeamSession } from '@/hooks/useTeamSession';
+import { DISCARD_CONFIRMATION } from '@/hooks/useUnsavedChangesPrompt';
+
+import {
+  createCompartmentSchema,
+  KIND_LABELS,
+  listCompartmentRecords,
+  saveCompartment,
+  type CompartmentValues,
+} from './compartmentEditing';
+import { DeleteCompartmentButton } from './DeleteCompartmentButton';
+
+const KIND_OPTIONS = [
+  { value: 'standing', label: KIND_LABELS.standing },
+  { value: 'harvested', label: KIND_LABELS.harvested },
+] as const;
+
+const SHARED_CODE_HINT = 'A teammate added this code too, so it cannot be changed.';
+
+interface CompartmentEditorSheetProps {
+  /** Without it, the sheet adds a compartment. */
+  compartment?: Compartment;
+  onClose: () => void;
+}
+
+export function CompartmentEditorSheet({
+  compartment,
+  onClose,
+}: CompartmentEditorSheetProps): ReactElement {
+  const { records, user } = useTeamSession();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const nameInput = useRef<TextInput>(null);
+  const { code = '', name = '', kind = 'standing' } = compartment ?? {};
+  const form = useFormik<CompartmentValues>({
+    initialValues: { code, name, kind },
+    validationSchema: createCompartmentSchema(records, compartment?.id),
+    async onSubmit(values) {
+      try {
+        await saveCompartment(records, compartment, values);
+        onClose();
+        toast.showSuccess(`Saved compartment ${values.code.trim()}`);
+      } catch (error) {
+        toast.showError('The compartment was not saved.', error);
+      }
+    },
+  });
+  const isCodeShared =
+    compartment !== undefined &&
+    listCompartmentRecords(records, compartment).some((record) => !canEditRecord(record, user.id));
+
+  async function closeUnlessEdited(): Promise<void> {
+    if (!form.dirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
+  }
+
+  return (
+    <Sheet
+      isVisible
+      title={compartment ? `Compartment ${code}` : 'New compartment'}
+      onClose={closeUnlessEdited}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <TextField
+          label="Code"
+          placeholder="Such as 112"
+          editable={!isCodeShared}
+          hint={isCodeShared ? SHARED_CODE_HINT : undefined}
+          autoCorrect={false}
+          enterKeyHint="next"
+          onSubmitEditing={() => nameInput.current?.focus()}
+          {...getFieldProps(form, 'code')}
+        />
+        <TextField
+          ref={nameInput}
+          label="Name"
+          placeholder="Optional"
+          enterKeyHint="done"
+          {...getFieldProps(form, 'name')}
+        />
+        <SegmentedControl
+          options={KIND_OPTIONS}
+          value={form.values.kind}
+          onChange={(value) => form.setFieldValue('kind', value)}
+        />
+        <AppText variant="secondary">Production is tracked for standing compartments.</AppText>
+        {compartment && <DeleteCompartmentButton compartment={compartment} onDeleted={onClose} />}
+      </ScrollView>
+      <Button label="Save" isBusy={form.isSubmitting} onPress={form.submitForm} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: SPACING.md } });

@@ -1,0 +1,14 @@
+import { PRODUCT_TYPES, type StackedProductType } from '@/domain/records';
+
+export const STACKED_PRODUCT_TYPES = PRODUCT_TYPES.filter((productType) => productType !== 'log');
+
+export function mapStackedProducts<Value>(
+  getValue: (productType: StackedProductType) => Value,
+): Record<StackedProductType, Value> {
+  return {
+    firewood: getValue('firewood'),
+    pulpwood: getValue('pulpwood'),
+    mineProp: getValue('mineProp'),
+    industrialOther: getValue('industrialOther'),
+  };
+}
