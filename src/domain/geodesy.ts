@@ -62,15 +62,18 @@ export function calculatePathLengthM(path: readonly GeoPosition[]): number {
   return lengthM;
 }
 
-/** Returns the area inside the closed `ring`, as its spherical excess on the authalic sphere. */
-export function calculateRingAreaM2(ring: readonly GeoPosition[]): number {
+/**
+ * Returns the signed area between `path` and the equator, as a spherical excess on the authalic
+ * sphere. It adds up over consecutive paths, and for a closed ring its magnitude is the ring's area.
+ */
+export function calculateSignedAreaM2(path: readonly GeoPosition[]): number {
   const { sin, tan, atan } = Math;
   let excess = 0;
   let previousLongitude = 0;
   let previousTangent = 0;
-  for (let index = 0; index < ring.length; index++) {
-    const longitude = ring[index]![0]! * RADIANS_PER_DEGREE;
-    const latitude = ring[index]![1]! * RADIANS_PER_DEGREE;
+  for (let index = 0; index < path.length; index++) {
+    const longitude = path[index]![0]! * RADIANS_PER_DEGREE;
+    const latitude = path[index]![1]! * RADIANS_PER_DEGREE;
     const tangent = tan((latitude - AUTHALIC_COEFFICIENT * sin(2 * latitude)) / 2);
     if (index > 0) {
       const latitudeTerm = (previousTangent + tangent) / (1 + previousTangent * tangent);
@@ -79,7 +82,7 @@ export function calculateRingAreaM2(ring: readonly GeoPosition[]): number {
     previousLongitude = longitude;
     previousTangent = tangent;
   }
-  return Math.abs(excess) * AUTHALIC_RADIUS_M * AUTHALIC_RADIUS_M;
+  return excess * AUTHALIC_RADIUS_M * AUTHALIC_RADIUS_M;
 }
 
 export function calculateDistanceM(from: Coordinates, to: Coordinates): number {

@@ -13,8 +13,12 @@ export function getHiddenFolders(
 }
 
 /** Returns the names from the outermost folder down to `folder`. */
-export function getFolderPath(layer: Layer, folder: number): string[] {
+export function getFolderPath(layer: Pick<Layer, 'content'>, folder: number): string[] {
   if (folder === NO_FOLDER) return [];
   const { name, parent } = layer.content.folders[folder]!;
   return [...getFolderPath(layer, parent), name];
+}
+
+export function listInitiallyDisabledFolders(folders: readonly LayerFolder[]): number[] {
+  return folders.flatMap(({ isInitiallyVisible }, index) => (isInitiallyVisible ? [] : [index]));
 }

@@ -43,6 +43,8 @@ export interface FeatureStyle {
   /** `false` if polygons have no outline. Lines are drawn regardless. */
   hasOutline?: boolean;
   pointColor?: string;
+  /** `false` if points only carry a label. */
+  hasIcon?: boolean;
 }
 
 export interface LayerFolder {

@@ -1,0 +1,135 @@
+import { convertStyle, keepDrawnSubstyles, type ConvertedStyle } from './featureStyle';
+import { findChild, getChildText, type XmlElement } from './xmlElement';
+
+/** Bounds a chain of `StyleMap` references, which may be circular. */
+const MAX_REFERENCE_DEPTH = 8;
+const MAX_CACHED_STYLE_COUNT = 1000;
+const EMPTY_STYLE: ConvertedStyle = {};
+
+/** The shared styles of one KML `Document`. Merged files repeat ids across their documents. */
+export interface StyleScope {
+  id: number;
+  parent: StyleScope | null;
+  definitions: Map<string, StyleDefinition>;
+}
+
+/** A shared or inline style: a reference to another style, and the values that override it. */
+interface StyleDefinition {
+  scope: StyleScope;
+  referencedId: string | null;
+  overrides: ConvertedStyle;
+}
+
+export interface ResolvedStyle {
+  style: ConvertedStyle;
+  isReferenceMissing: boolean;
+}
+
+/** Gives each distinct style an index at once and resolves it at the end, as it may come later. */
+export class StyleTable {
+  private readonly entries: StyleDefinition[] = [];
+  private readonly entryIndices = new Map<string, number>();
+  private readonly definitionsOfAllScopes = new Map<string, StyleDefinition>();
+  private readonly convertedStyles = new Map<string, ConvertedStyle>();
+  private scopeCount = 0;
+  private readonly referencedFiles = new Set<string>();
+
+  createScope(parent: StyleScope | null): StyleScope {
+    return { id: this.scopeCount++, parent, definitions: new Map() };
+  }
+
+  /** Registers a `Style`, a `StyleMap` or Google Earth's `gx:CascadingStyle` under its id. */
+  addSharedStyle(scope: StyleScope, element: XmlElement): void {
+    const id = element.attributes.id ?? element.attributes['kml:id'];
+    if (id === undefined) return;
+    const definition: StyleDefinition =
+      element.name === 'Style'
+        ? { scope, referencedId: null, overrides: this.convertCached(element) }
+        : this.readDefinition(scope, getNormalPair(element) ?? element);
+    scope.definitions.set(getStyleId(id), definition);
+    this.definitionsOfAllScopes.set(getStyleId(id), definition);
+  }
+
+  getStyleIndex(scope: StyleScope, placemark: XmlElement): number {
+    // An inline style with an id can be referenced by other placemarks.
+    const inlineStyle = findChild(placemark, 'Style');
+    if (inlineStyle) this.addSharedStyle(scope, inlineStyle);
+
+    const definition = this.readDefinition(scope, placemark);
+    // Files with one shared style per placemark collapse to their few distinct values.
+    const key = isSettled(definition)
+      ? JSON.stringify(this.resolveDefinition(definition).style)
+      : `${scope.id} ${definition.referencedId} ${JSON.stringify(definition.overrides)}`;
+    if (!this.entryIndices.has(key)) {
+      this.entryIndices.set(key, this.entries.length);
+      this.entries.push(definition);
+    }
+    return this.entryIndices.get(key)!;
+  }
+
+  /** Returns the files named by references such as "styles.kml#road" since the last call. */
+  takeReferencedFiles(): string[] {
+    const hrefs = [...this.referencedFiles];
+    this.referencedFiles.clear();
+    return hrefs;
+  }
+
+  resolveStyle(styleIndex: number): ResolvedStyle {
+    return this.resolveDefinition(this.entries[styleIndex]!);
+  }
+
+  private readDefinition(scope: StyleScope, owner: XmlElement): StyleDefinition {
+    const pair = getNormalPair(findChild(owner, 'StyleMap'));
+    const url = getChildText(pair, 'styleUrl') || getChildText(owner, 'styleUrl');
+    const style = findChild(owner, 'Style') ?? findChild(pair, 'Style');
+    if (url.indexOf('#') > 0) this.referencedFiles.add(url.slice(0, url.indexOf('#')));
+    return {
+      scope,
+      referencedId: url === '' ? null : getStyleId(url),
+      overrides: style ? this.convertCached(style) : EMPTY_STYLE,
+    };
+  }
+
+  private resolveDefinition(definition: StyleDefinition, depth = 0): ResolvedStyle {
+    const { scope, referencedId, overrides } = definition;
+    if (referencedId === null) return { style: overrides, isReferenceMissing: false };
+    const referenced =
+      findInScopes(scope, referencedId) ?? this.definitionsOfAllScopes.get(referencedId);
+    if (!referenced || depth === MAX_REFERENCE_DEPTH) {
+      return { style: overrides, isReferenceMissing: overrides === EMPTY_STYLE };
+    }
+    const base = this.resolveDefinition(referenced, depth + 1);
+    return { ...base, style: { ...base.style, ...overrides } };
+  }
+
+  /** QGIS repeats the same inline style in every placemark, and conversion is the slow step. */
+  private convertCached(element: XmlElement): ConvertedStyle {
+    const drawnStyle = keepDrawnSubstyles(element);
+    const key = JSON.stringify(drawnStyle);
+    if (this.convertedStyles.size > MAX_CACHED_STYLE_COUNT) this.convertedStyles.clear();
+    const style = this.convertedStyles.get(key) ?? convertStyle(drawnStyle);
+    this.convertedStyles.set(key, style);
+    return style;
+  }
+}
+
+function getStyleId(url: string): string {
+  return url.slice(url.indexOf('#') + 1).trim();
+}
+
+function getNormalPair(styleMap: XmlElement | undefined): XmlElement | undefined {
+  const pairs = styleMap?.children.filter(({ name }) => name === 'Pair');
+  return pairs?.find((pair) => getChildText(pair, 'key') === 'normal') ?? pairs?.[0];
+}
+
+function findInScopes(scope: StyleScope | null, id: string): StyleDefinition | undefined {
+  if (scope === null) return undefined;
+  return scope.definitions.get(id) ?? findInScopes(scope.parent, id);
+}
+
+/** Whether every reference is already defined in its own scope, where nothing can shadow it. */
+function isSettled({ scope, referencedId }: StyleDefinition, depth = 0): boolean {
+  if (referencedId === null) return true;
+  const referenced = scope.definitions.get(referencedId);
+  return !!referenced && depth < MAX_REFERENCE_DEPTH && isSettled(referenced, depth + 1);
+}
