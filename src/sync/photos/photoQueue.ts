@@ -6,6 +6,7 @@ import type { CancelTimer } from '@/services/clock';
 import { isServiceError } from '@/services/serviceError';
 import type { Unsubscribe } from '@/services/subscription';
 
+import { coalesceRuns } from '../coalesceRuns';
 import { createPhotoCleanup } from './photoCleanup';
 import { getPhotoPath, type PhotoContext } from './photoContext';
 import { createPhotoFiles, type PhotoFiles } from './photoFiles';
@@ -37,12 +38,11 @@ export function createPhotoQueue(context: PhotoContext): PhotoQueue {
     uploadingPhotoId: null,
     uploadErrors: new Map(),
   }));
+  const processQueue = coalesceRuns(runPass);
   let subscriptions: Unsubscribe[] = [];
   let cancelRetry: CancelTimer | undefined;
   let isStarted = false;
   let isOnline = false;
-  let isProcessing = false;
-  let isPassRequested = false;
 
   function isPaused(): boolean {
     return !isStarted || !isOnline;
@@ -84,18 +84,7 @@ export function createPhotoQueue(context: PhotoContext): PhotoQueue {
       await uploadPhoto(photo).catch((error) => recordFailure(photo.id, error));
       state.setState({ uploadingPhotoId: null });
     }
-    await cleanup.removeDeletedPhotos(isPaused).catch(scheduleRetry);
-  }
-
-  async function processQueue(): Promise<void> {
-    isPassRequested = true;
-    if (isProcessing) return;
-    isProcessing = true;
-    while (isPassRequested && !isPaused()) {
-      isPassRequested = false;
-      await runPass();
-    }
-    isProcessing = false;
+    if (!isPaused()) await cleanup.removeDeletedPhotos(isPaused).catch(scheduleRetry);
   }
 
   function retryFailed(): void {
