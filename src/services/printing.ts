@@ -1,4 +1,11 @@
+export interface PrintableDocument {
+  /** Ends in `.pdf`. */
+  fileName: string;
+  /** A self-contained page that sets its own margins and page breaks. */
+  html: string;
+}
+
 export interface PrintingService {
-  /** Renders `html` to the bytes of an A4 PDF. */
-  renderPdf(html: string): Promise<Uint8Array>;
+  /** Renders `document` to an A4 PDF and opens the share sheet. Resolves when the sheet closes. */
+  sharePdf(document: PrintableDocument): Promise<void>;
 }

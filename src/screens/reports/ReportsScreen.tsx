@@ -1,0 +1,107 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { EmptyState, LoadingState } from '@/components/EmptyState';
+import { Screen, ScrollBody } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { TabHeader } from '@/components/TabHeader';
+import { VolumeWell } from '@/components/VolumeWell';
+import { useReportExport } from '@/hooks/useReportExport';
+import { useReportSource } from '@/hooks/useReportSource';
+import { useServices } from '@/hooks/useServices';
+import { useIsRestoring } from '@/hooks/useSyncStatus';
+import { useToday } from '@/hooks/useToday';
+import { createReport, type ReportType } from '@/reports/createReport';
+import { createReportPreview } from '@/reports/reportPreview';
+
+import { ExportBar } from './ExportBar';
+import { type FilterSelection, getSelectedRange, ReportFilters } from './ReportFilters';
+import { ReportPreviewCard } from './ReportPreviewCard';
+
+const NO_FILTERS: FilterSelection = { period: null, compartmentId: null };
+
+const TYPE_OPTIONS = [
+  { value: 'stackList', label: 'Stack list' },
+  { value: 'volumeSummary', label: 'Summary' },
+  { value: 'shipments', label: 'Shipments' },
+] as const;
+
+const DESCRIPTIONS: Record<ReportType, string> = {
+  stackList: 'Stacks in stock and shipped. Excel adds dimensions, coordinates and log pieces.',
+  volumeSummary: 'Volumes in stock and shipped, by species, product and class.',
+  shipments: 'Each shipment with its stacks, as they were when loaded.',
+};
+
+export function ReportsScreen(): ReactElement {
+  const { clock } = useServices();
+  const source = useReportSource();
+  const isRestoring = useIsRestoring();
+  const today = useToday();
+  const { state: exportState, startExport, clearFailure } = useReportExport();
+  const [type, setType] = useState<ReportType>('stackList');
+  const [selection, setSelection] = useState(NO_FILTERS);
+
+  const { report, preview } = useMemo(() => {
+    const filter = {
+      dayRange: getSelectedRange(selection, today),
+      compartmentId: selection.compartmentId,
+    };
+    const report = createReport(type, filter, source, clock.now());
+    return { report, preview: createReportPreview(report) };
+  }, [type, selection, today, source, clock]);
+
+  function changeType(newType: ReportType): void {
+    clearFailure();
+    setType(newType);
+  }
+
+  function changeSelection(newSelection: FilterSelection): void {
+    clearFailure();
+    setSelection(newSelection);
+  }
+
+  function renderPreview(): ReactElement {
+    if (preview.rowCount > 0) {
+      return (
+        <ReportPreviewCard report={report} preview={preview} description={DESCRIPTIONS[type]} />
+      );
+    }
+    if (isRestoring) return <LoadingState message="Downloading your team’s records…" />;
+    const recordName = type === 'shipments' ? 'shipment' : 'stack';
+    const isFiltered = selection.period !== null || selection.compartmentId !== null;
+    return (
+      <EmptyState
+        icon="document-text-outline"
+        title="Nothing to export"
+        message={
+          isFiltered
+            ? `No ${recordName} matches these filters.`
+            : `Record a ${recordName}, and it appears here.`
+        }
+        action={
+          isFiltered
+            ? { label: 'Clear filters', onPress: () => changeSelection(NO_FILTERS) }
+            : undefined
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <TabHeader title="Reports">
+        <VolumeWell volumeM3={preview.volumeM3} volumeSter={preview.volumeSter} />
+      </TabHeader>
+      <ScrollBody>
+        <SyncNotice />
+        <SegmentedControl options={TYPE_OPTIONS} value={type} onChange={changeType} />
+        <ReportFilters selection={selection} today={today} onChange={changeSelection} />
+        {renderPreview()}
+      </ScrollBody>
+      <ExportBar
+        state={exportState}
+        onExport={(format) => void startExport({ ...report, createdAt: clock.now() }, format)}
+      />
+    </Screen>
+  );
+}

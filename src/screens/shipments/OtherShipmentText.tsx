@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { TONES } from '@/constants/theme';
+import type { Shipment } from '@/domain/records';
+import { describeShipment } from '@/domain/shipments';
+
+/** Names the shipment that already has a stack. Renders nothing without one. */
+export function OtherShipmentText({
+  shipment,
+}: {
+  shipment: Shipment | undefined;
+}): ReactElement | null {
+  if (!shipment) return null;
+  return (
+    <AppText variant="secondary" color={TONES.red.foreground} numberOfLines={3}>
+      Already on {describeShipment(shipment)}
+    </AppText>
+  );
+}
