@@ -22,7 +22,10 @@ export const MARKER_LAYER_IDS = {
 
 export const MARKER_RADIUS = 11;
 
-const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 32, clusterMaxZoom: 16 } as const;
+/** From this zoom on, every stack has its own marker. */
+export const UNCLUSTERED_ZOOM = 16;
+
+const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 28, clusterMaxZoom: UNCLUSTERED_ZOOM - 1 };
 const CAPTION_MIN_ZOOM = 14.5;
 const SHIPPED_OPACITY = 0.45;
 const FLAG_GLYPH = '\uF310';
@@ -122,6 +125,7 @@ function createStackPoints(
   const points = stacks.flatMap(({ id, number, productType, position }) => {
     if (!position) return [];
     return createPointFeature(position, {
+      collection: 'stacks',
       id,
       caption: number,
       initial: PRODUCT_LABELS[productType].charAt(0),
@@ -145,7 +149,7 @@ export function buildStackStyle(
 export function buildFieldPointStyle(fieldPoints: readonly FieldPoint[]): MapStyle {
   const data = createCollection(
     fieldPoints.map(({ id, label, position }) =>
-      createPointFeature(position, { id, caption: label }),
+      createPointFeature(position, { collection: 'fieldPoints', id, caption: label }),
     ),
   );
   const source = { type: 'geojson', data } as const;

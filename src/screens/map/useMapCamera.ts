@@ -1,0 +1,72 @@
+import { useState } from 'react';
+
+import type { Coordinates } from '@/domain/records';
+import { useLayers } from '@/hooks/useLayers';
+import { useRecords } from '@/hooks/useRecords';
+import type { Bounds } from '@/layers/layerTypes';
+import {
+  centerCamera,
+  fitCamera,
+  getPositionBounds,
+  type Viewport,
+} from '@/layers/style/mapCamera';
+import { UNCLUSTERED_ZOOM } from '@/layers/style/markerStyle';
+import type { MapCamera } from '@/services/mapView';
+
+const OVERVIEW_CAMERA: MapCamera = { center: { lat: 46, lng: 20 }, zoom: 2.5 };
+/** The usual height of a panel. The camera moves before the panel can be measured. */
+const PANEL_HEIGHT = 360;
+
+export interface MapCameraControls {
+  camera: MapCamera;
+  /** The height of the map that stays visible above a panel. */
+  uncoveredHeight: number;
+  centerOn(target: Coordinates, zoom: number): void;
+  centerAbovePanel(target: Coordinates, zoom: number): void;
+  fitAbovePanel(bounds: Bounds): void;
+}
+
+/** Returns a function that finds the bounds of the stacks, the top layer or the field points. */
+function useContentBounds(): () => Bounds | null {
+  const stacks = useRecords('stacks');
+  const fieldPoints = useRecords('fieldPoints');
+  const layers = useLayers('layers');
+  return () =>
+    getPositionBounds(stacks.map(({ position }) => position)) ??
+    layers.find(({ settings }) => settings.isVisible)?.content.bounds ??
+    getPositionBounds(fieldPoints.map(({ position }) => position));
+}
+
+/**
+ * Starts on the team's work, or else on the user, as soon as either is known. After that the
+ * camera moves only on request, which includes each new `routeCenter`.
+ */
+export function useMapCamera(
+  viewport: Viewport,
+  routeCenter: Coordinates | undefined,
+  userPosition: Coordinates | null,
+): MapCameraControls {
+  const getContentBounds = useContentBounds();
+  const [camera, setCamera] = useState<MapCamera | null>(null);
+  const [shownRouteCenter, setShownRouteCenter] = useState<Coordinates>();
+  const panelViewport = {
+    ...viewport,
+    coveredBottom: Math.min(PANEL_HEIGHT, viewport.height * 0.6),
+  };
+
+  if (routeCenter && routeCenter !== shownRouteCenter) {
+    setShownRouteCenter(routeCenter);
+    setCamera({ center: routeCenter, zoom: UNCLUSTERED_ZOOM });
+  } else if (!camera) {
+    const bounds = getContentBounds() ?? getPositionBounds([userPosition]);
+    if (bounds) setCamera(fitCamera(bounds, viewport));
+  }
+
+  return {
+    camera: camera ?? OVERVIEW_CAMERA,
+    uncoveredHeight: viewport.height - panelViewport.coveredBottom,
+    centerOn: ({ lat, lng }, zoom) => setCamera({ center: { lat, lng }, zoom }),
+    centerAbovePanel: (target, zoom) => setCamera(centerCamera(target, zoom, panelViewport)),
+    fitAbovePanel: (bounds) => setCamera(fitCamera(bounds, panelViewport)),
+  };
+}
