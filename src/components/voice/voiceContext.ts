@@ -1,0 +1,21 @@
+import { useStore } from 'zustand';
+
+import { createRequiredContext } from '@/hooks/createRequiredContext';
+
+import type { VoiceController, VoiceState } from './voiceController';
+import type { VoiceMessage } from './voiceMessages';
+
+/** A `listening` message shows only while the field `ownerId` has the microphone. */
+export type BannerMessage = VoiceMessage &
+  ({ status: 'listening'; ownerId: string } | { status: 'accepted' | 'rejected' });
+
+interface VoiceContextValue {
+  controller: VoiceController;
+  showBanner(message: BannerMessage): void;
+}
+
+export const [VoiceContext, useVoice] = createRequiredContext<VoiceContextValue>('VoiceContext');
+
+export function useVoiceState<T>(selector: (state: VoiceState) => T): T {
+  return useStore(useVoice().controller.state, selector);
+}

@@ -1,0 +1,28 @@
+import { hasAmbiguousNumber } from './numberWords';
+import { splitWords } from './words';
+
+export interface Interpretation<T> {
+  /** The transcript that gave `value`, or the most likely one if `value` is `null`. */
+  transcript: string;
+  value: T | null;
+}
+
+/**
+ * Parses a recognizer's alternatives, the most likely first. The others count only if the first
+ * holds a misheard word, and only if all of them that parse agree. They never settle an ambiguous
+ * number: "two five" stays unparsed even if "25" is an alternative.
+ */
+export function interpretTranscripts<T>(
+  [best, ...others]: readonly [string, ...string[]],
+  parseTranscript: (transcript: string) => T | null,
+): Interpretation<T> {
+  const bestInterpretation = { transcript: best, value: parseTranscript(best) };
+  if (bestInterpretation.value !== null || hasAmbiguousNumber(splitWords(best))) {
+    return bestInterpretation;
+  }
+  const candidates = others
+    .map((transcript) => ({ transcript, value: parseTranscript(transcript) }))
+    .filter(({ value }) => value !== null);
+  const distinctValues = new Set(candidates.map(({ value }) => JSON.stringify(value)));
+  return distinctValues.size === 1 && candidates[0] ? candidates[0] : bestInterpretation;
+}

@@ -1,0 +1,39 @@
+import { formatCount } from '@/domain/format';
+import type { TallyRow } from '@/domain/records';
+import type { RowKey } from '@/domain/tally/tallyRows';
+
+import type { RowEdit } from './tallyEditor';
+
+/** The outcome of the last tap or utterance, shown in the bottom bar. */
+export interface CounterStatus {
+  title: string;
+  detail: string;
+  isProblem?: boolean;
+  /** The row that changed. */
+  row?: RowKey;
+  /** The row may be off screen, because it was not changed by a tap on it. */
+  shouldRevealRow?: boolean;
+}
+
+export function formatRowName({ species, diameterClassCm }: RowKey): string {
+  return `${species} ${diameterClassCm} cm`;
+}
+
+function formatRowCount(row: TallyRow): string {
+  return `Now ${formatCount(row.count, 'tree')}`;
+}
+
+function getEditVerb({ before, after }: RowEdit): string {
+  if (after.count === before.count + 1) return 'added';
+  return after.count === before.count - 1 ? 'removed' : 'changed';
+}
+
+export function createEditStatus(edit: RowEdit): CounterStatus {
+  const row = edit.after;
+  return { title: `${formatRowName(row)} ${getEditVerb(edit)}`, detail: formatRowCount(row), row };
+}
+
+export function createUndoStatus({ before: row }: RowEdit): CounterStatus {
+  const title = `${formatRowName(row)} undone`;
+  return { title, detail: formatRowCount(row), row, shouldRevealRow: true };
+}
