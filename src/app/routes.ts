@@ -3,6 +3,17 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Coordinates, Position } from '@/domain/records';
 
+export type AuthRoutes = {
+  SignIn: undefined;
+  SignUp: { email: string };
+  PasswordReset: { email: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<
+  AuthRoutes,
+  Name
+>;
+
 export type TabRoutes = {
   Stacks: undefined;
   Map: { center?: Coordinates } | undefined;

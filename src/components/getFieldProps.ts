@@ -1,6 +1,11 @@
 import type { FormikProps } from 'formik';
 
-type TextKey<Values> = {
+export type BoundForm<Values> = Pick<
+  FormikProps<Values>,
+  'getFieldMeta' | 'setFieldValue' | 'setFieldTouched'
+>;
+
+export type TextKey<Values> = {
   [Key in keyof Values]: Values[Key] extends string ? Key : never;
 }[keyof Values] &
   string;
@@ -17,7 +22,7 @@ interface BoundFieldProps {
  * the field with text in it: leaving an empty field for later is not a mistake.
  */
 export function getFieldProps<Values>(
-  form: FormikProps<Values>,
+  form: BoundForm<Values>,
   name: TextKey<Values>,
 ): BoundFieldProps {
   const { value, error, touched } = form.getFieldMeta<string>(name);

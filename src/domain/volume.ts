@@ -1,5 +1,7 @@
 import Big from 'big.js';
 
+import type { StackVolume } from './records';
+
 const VOLUME_DECIMALS = 3;
 const THOUSANDTHS_PER_UNIT = 1000;
 /** π/4 ÷ 100², which converts the square of a diameter in centimetres to an area in m². */
@@ -34,4 +36,14 @@ export function sumVolumes<T>(items: Iterable<T>, getVolume: (item: T) => number
     thousandths += Math.round((getVolume(item) ?? 0) * THOUSANDTHS_PER_UNIT);
   }
   return thousandths / THOUSANDTHS_PER_UNIT;
+}
+
+/** Logs have no ster volume, so they are given in m³ whatever `unit` is. */
+export function getVolumeInUnit(
+  { volumeSter, volumeM3 }: StackVolume,
+  unit: VolumeUnit,
+): { volume: number; unitLabel: string } {
+  return unit === 'ster' && volumeSter !== null
+    ? { volume: volumeSter, unitLabel: 'ster' }
+    : { volume: volumeM3, unitLabel: 'm³' };
 }

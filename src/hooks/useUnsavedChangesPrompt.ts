@@ -1,7 +1,17 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import type { Confirmation } from '@/components/feedback/feedbackStore';
+
 import { useConfirm } from './useFeedback';
+
+export const DISCARD_CONFIRMATION: Confirmation = {
+  title: 'Discard changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 /**
  * Asks before the screen closes while `hasChanges` is true.
@@ -13,13 +23,7 @@ export function useUnsavedChangesPrompt(hasChanges: boolean, onDiscard?: () => v
   const isLeavingAllowed = useRef(false);
 
   async function confirmDiscard(): Promise<boolean> {
-    const isConfirmed = await confirm({
-      title: 'Discard changes?',
-      message: 'What you entered here has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
+    const isConfirmed = await confirm(DISCARD_CONFIRMATION);
     if (isConfirmed) onDiscard?.();
     return isConfirmed;
   }

@@ -1,0 +1,43 @@
+const { format } = require('node:util');
+
+const { configure } = require('@testing-library/react-native');
+
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+// FlashList's own jestSetup replaces the component with an export that version 2.0 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+let consoleMessages = [];
+
+beforeEach(() => {
+  consoleMessages = [];
+  for (const method of ['error', 'warn']) {
+    jest.spyOn(console, method).mockImplementation((...values) => {
+      consoleMessages.push(format(...values));
+    });
+  }
+});
+
+afterEach(() => {
+  expect(consoleMessages).toEqual([]);
+});

@@ -1,0 +1,6 @@
+import type { StackDraftStore } from '@/store/stackDraftStore';
+
+import { createRequiredContext } from './createRequiredContext';
+
+export const [StackDraftsContext, useStackDrafts] =
+  createRequiredContext<StackDraftStore>('StackDraftsContext');
