@@ -1,13 +1,8 @@
 import { useState } from 'react';
 
 import { getErrorMessage } from '@/domain/errors';
-import { formatNumber } from '@/domain/format';
-import {
-  type ExportFormat,
-  exportReport,
-  type ExportStep,
-  MAX_PDF_ROW_COUNT,
-} from '@/reports/exportReport';
+import { checkExportLimits } from '@/reports/exportLimits';
+import { type ExportFormat, exportReport, type ExportStep } from '@/reports/exportReport';
 import type { Report } from '@/reports/reportTable';
 
 import { useConfirm, useToast } from './useFeedback';
@@ -46,22 +41,14 @@ export function useReportExport(): ReportExport {
     }
   }
 
-  function confirmWorkbookInstead(rowCount: number): Promise<boolean> {
-    return confirm({
-      title: 'Too long for a PDF',
-      message: `A PDF holds up to ${formatNumber(MAX_PDF_ROW_COUNT)} rows, and this report has ${formatNumber(rowCount)}. Export it to Excel, or choose a shorter period or one compartment.`,
-      confirmLabel: 'Use Excel',
-    });
-  }
-
   async function startExport(report: Report, format: ExportFormat): Promise<void> {
-    const rowCount = report.table.rows.length;
-    if (rowCount === 0) {
-      toast.showInfo('Nothing to export');
-    } else if (format === 'xlsx' || rowCount <= MAX_PDF_ROW_COUNT) {
-      await runExport(report, format);
-    } else if (await confirmWorkbookInstead(rowCount)) {
-      await runExport(report, 'xlsx');
+    if (report.table.rows.length === 0) return toast.showInfo('Nothing to export');
+    const violation = checkExportLimits(report, format);
+    if (!violation) return runExport(report, format);
+    const { title, message, alternative } = violation;
+    if (!alternative) return setState({ status: 'failed', message });
+    if (await confirm({ title, message, confirmLabel: alternative.label })) {
+      await startExport(alternative.report, alternative.format);
     }
   }
 

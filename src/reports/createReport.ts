@@ -22,7 +22,7 @@ import { createVolumeSummaryTable } from './tables/volumeSummaryTable';
 
 export type ReportType = 'stackList' | 'volumeSummary' | 'shipments';
 
-type ReportContent = Pick<Report, 'table' | 'notes' | 'chartColumn' | 'createAppendix'>;
+type ReportContent = Pick<Report, 'table' | 'notes' | 'chartColumn' | 'logPieces'>;
 
 function filterByCompartment<T extends StackDescription>(
   stacks: T[],
@@ -71,7 +71,10 @@ function createContent(
   }
   return {
     table: createStackListTable(stacks, source),
-    createAppendix: () => createLogPieceTable(stacks, source),
+    logPieces: {
+      rowCount: stacks.reduce((count, { pieces }) => count + pieces.length, 0),
+      createTable: () => createLogPieceTable(stacks, source),
+    },
     chartColumn: PRODUCT_COLUMN,
     notes: [],
   };

@@ -1,19 +1,9 @@
-import { formatNumber } from '@/domain/format';
 import type { AppServices } from '@/services/appServices';
 
 import { createFileName } from './exportText';
 import { renderReportHtml } from './pdf/renderReportHtml';
 import type { Report } from './reportTable';
-import {
-  createWorkbook,
-  listWorkbookTables,
-  renderWorkbook,
-  type WorkbookStep,
-} from './workbook/renderWorkbook';
-
-/** docs/reports.md has the measurements behind these limits. */
-export const MAX_PDF_ROW_COUNT = 3000;
-export const MAX_WORKBOOK_ROW_COUNT = 150_000;
+import { renderWorkbook, type WorkbookStep } from './workbook/renderWorkbook';
 
 const XLSX_TYPE = {
   mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -23,21 +13,14 @@ const XLSX_TYPE = {
 export type ExportFormat = 'xlsx' | 'pdf';
 export type ExportStep = 'collecting' | WorkbookStep | 'printing' | 'sharing';
 
-export interface ExportOptions {
+interface ExportOptions {
   services: Pick<AppServices, 'printing' | 'sharing'>;
   /** Awaited before each step, so that the caller can show it before the thread is busy. */
   onStep(step: ExportStep): Promise<void>;
 }
 
 async function exportWorkbook(report: Report, { services, onStep }: ExportOptions): Promise<void> {
-  const tables = listWorkbookTables(report);
-  const rowCount = tables.reduce((count, { rows }) => count + rows.length, 0);
-  if (rowCount > MAX_WORKBOOK_ROW_COUNT) {
-    throw new Error(
-      `A workbook holds up to ${formatNumber(MAX_WORKBOOK_ROW_COUNT)} rows, log pieces included, and this one has ${formatNumber(rowCount)}. Choose a shorter period or one compartment.`,
-    );
-  }
-  const bytes = await renderWorkbook(createWorkbook(report, tables), onStep);
+  const bytes = await renderWorkbook(report, onStep);
   await onStep('sharing');
   await services.sharing.shareFile({
     ...XLSX_TYPE,

@@ -44,8 +44,8 @@ export interface Report {
   notes: string[];
   /** The chart shows the solid volume for each value of this column. */
   chartColumn: ReportColumn;
-  /** Creates a table that only the workbook has, as its second sheet. */
-  createAppendix?(): ReportTable;
+  /** The workbook's second sheet. It is created only for an export, because it can be long. */
+  logPieces?: { rowCount: number; createTable(): ReportTable };
   /** The PDF ends with a signature line for each label. */
   signatureLabels?: string[];
 }

@@ -7,12 +7,12 @@ import { formatWorkbook } from './formatWorkbook';
 
 export type WorkbookStep = 'writing' | 'compressing';
 
-export function listWorkbookTables(report: Report): ReportTable[] {
-  const appendix = report.createAppendix?.();
-  return appendix?.rows.length ? [report.table, appendix] : [report.table];
+export function listWorkbookTables({ table, logPieces }: Report): ReportTable[] {
+  return logPieces?.rowCount ? [table, logPieces.createTable()] : [table];
 }
 
-export function createWorkbook(report: Report, tables: readonly ReportTable[]): WorkBook {
+function createWorkbook(report: Report): WorkBook {
+  const tables = listWorkbookTables(report);
   const workbook = utils.book_new();
   for (const table of tables) {
     utils.book_append_sheet(workbook, createSheet(report, table), table.name);
@@ -31,9 +31,10 @@ export function createWorkbook(report: Report, tables: readonly ReportTable[]): 
 
 /** @param onStep Awaited before each slow step, so that the caller can show it. */
 export async function renderWorkbook(
-  workbook: WorkBook,
+  report: Report,
   onStep: (step: WorkbookStep) => Promise<void>,
 ): Promise<Uint8Array> {
+  const workbook = createWorkbook(report);
   await onStep('writing');
   const workbookBytes: Uint8Array = write(workbook, {
     // A `Uint8Array` where there is no `Buffer`. The 'array' type takes three times as long.
