@@ -4,12 +4,12 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { parsePhotoPath } from '@/domain/photoPath';
+import { getPhotoError } from '@/domain/photoValidation';
 import type { FileStorage } from '@/services/fileStorage';
 import type { PhotoStore } from '@/services/photoStore';
 import { ServiceError } from '@/services/serviceError';
 
 import { MESSAGES } from '../../functions/src/messages';
-import { getPhotoError } from '../../functions/src/photos/photoValidation';
 
 interface DirectoryPhotoStoreOptions {
   files: FileStorage;

@@ -5,7 +5,6 @@ import { MESSAGES } from './messages';
 
 /** Excludes `/`, so that an id cannot address another document. */
 export const idSchema = string()
-  .strict()
   .required()
   .matches(/^[A-Za-z0-9-]{1,128}$/, '${path} must be 1 to 128 letters, digits or hyphens');
 
@@ -22,7 +21,7 @@ export function defineCallable<Data, Result>(
 
 function parseData<Data>(schema: Schema<Data>, data: unknown): Data {
   try {
-    return schema.validateSync(data);
+    return schema.validateSync(data, { strict: true });
   } catch (error) {
     if (error instanceof ValidationError) throw new HttpsError('invalid-argument', error.message);
     throw error;

@@ -16,7 +16,5 @@ export const MESSAGES = {
   notUploader: 'Only the photographer can upload this photo.',
   photoNotRemovable: 'Only the photographer or the team owner can remove this photo.',
   photoNotFound: 'This photo is no longer on the server.',
-  photoNotJpeg: 'Only JPEG photos can be uploaded.',
-  photoTooLarge: `A photo can be at most ${LIMITS.maxPhotoBytes / 1024 / 1024} MB.`,
   photoExists: 'An uploaded photo cannot be replaced.',
 } as const;

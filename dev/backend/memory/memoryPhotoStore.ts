@@ -1,11 +1,11 @@
 import { parsePhotoPath, type PhotoAddress } from '@/domain/photoPath';
+import { getPhotoError } from '@/domain/photoValidation';
 import type { FileStorage } from '@/services/fileStorage';
 import { toPhotoUrl, toRemotePath } from '@/services/firebase/photoUrl';
 import type { PhotoStore } from '@/services/photoStore';
 import { ServiceError } from '@/services/serviceError';
 
 import { MESSAGES } from '../../../functions/src/messages';
-import { getPhotoError } from '../../../functions/src/photos/photoValidation';
 import type { MemoryConnection } from './memoryConnection';
 
 function parseAddress(remotePath: string): PhotoAddress {

@@ -1,5 +1,6 @@
 import type { RecordMetadata } from '@/domain/records';
 import { DENIED_MESSAGE } from '@/services/firebase/errorMessages';
+import { PULL_PAGE_SIZE } from '@/services/firebase/pullPageSize';
 import type { CollectionAddress, RemoteRecords } from '@/services/remoteRecords';
 import { ServiceError } from '@/services/serviceError';
 
@@ -7,8 +8,6 @@ import { MESSAGES } from '../../../functions/src/messages';
 import { MAX_CLOCK_SKEW_MS } from '../../../functions/src/records/writeTime';
 import type { MemoryConnection } from './memoryConnection';
 import { copyValue } from './memoryServer';
-
-const PAGE_SIZE = 200;
 
 /** Applies the rules on membership, authorship and timestamps, but not the ones on field values. */
 export function createMemoryRemoteRecords(connection: MemoryConnection): RemoteRecords {
@@ -67,10 +66,10 @@ export function createMemoryRemoteRecords(connection: MemoryConnection): RemoteR
         .filter(({ syncedAt }) => syncedAt > syncedAfter)
         .sort((first, second) => first.syncedAt - second.syncedAt)
         .map(({ record }) => record);
-      for (let offset = 0; offset < records.length; offset += PAGE_SIZE) {
+      for (let offset = 0; offset < records.length; offset += PULL_PAGE_SIZE) {
         // The connection or the membership can end between two pages.
         connection.requireMember(address.teamId);
-        await onPage(copyValue(records.slice(offset, offset + PAGE_SIZE)));
+        await onPage(copyValue(records.slice(offset, offset + PULL_PAGE_SIZE)));
       }
     },
   };

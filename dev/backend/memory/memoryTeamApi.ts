@@ -1,20 +1,11 @@
-import { getErrorMessage } from '@/domain/errors';
 import { ServiceError } from '@/services/serviceError';
 import type { TeamApi } from '@/services/teamApi';
 
 import { MESSAGES } from '../../../functions/src/messages';
 import { generateInviteCode, parseInviteCode } from '../../../functions/src/teams/inviteCode';
 import { listRecentFailures, MAX_JOIN_FAILURES } from '../../../functions/src/teams/joinFailures';
-import { teamNameSchema } from '../../../functions/src/teams/teamDocuments';
+import { getTeamNameError } from '../../../functions/src/teams/teamDocuments';
 import type { MemoryConnection } from './memoryConnection';
-
-function parseTeamName(name: string): string {
-  try {
-    return teamNameSchema.validateSync(name);
-  } catch (error) {
-    throw new ServiceError('failed', getErrorMessage(error));
-  }
-}
 
 export function createMemoryTeamApi(connection: MemoryConnection): TeamApi {
   const { server } = connection;
@@ -34,7 +25,9 @@ export function createMemoryTeamApi(connection: MemoryConnection): TeamApi {
 
     async createTeam(name) {
       const owner = connection.requireUser();
-      return server.getTeamSnapshot(server.createTeam(parseTeamName(name), owner).id);
+      const nameError = getTeamNameError(name.trim());
+      if (nameError) throw new ServiceError('failed', nameError);
+      return server.getTeamSnapshot(server.createTeam(name.trim(), owner).id);
     },
 
     async joinTeam(typedCode) {

@@ -1,12 +1,12 @@
 import { HttpsError, onRequest, type Request } from 'firebase-functions/https';
 
 import { parsePhotoPath, type PhotoAddress } from '@/domain/photoPath';
+import { getPhotoError } from '@/domain/photoValidation';
 
 import { auth } from '../firebaseAdmin';
 import { MESSAGES } from '../messages';
 import { requireMember } from '../roles';
-import { createPhoto, deletePhoto, readPhoto } from './photoChunks';
-import { getPhotoError } from './photoValidation';
+import { deletePhoto, readPhoto, writePhoto } from './photoChunks';
 
 /**
  * `PUT`, `GET` or `DELETE` `?path={teamId}/{uploaderId}/{photoId}.jpg`, with an ID token as the
@@ -67,9 +67,8 @@ async function uploadPhoto(address: PhotoAddress, callerId: string, bytes: Buffe
   const photoError = getPhotoError(bytes);
   if (photoError) throw new HttpsError('invalid-argument', photoError);
 
-  if (await createPhoto(address, bytes)) return;
-  const isRepeatedUpload = (await readPhoto(address))?.equals(bytes);
-  if (!isRepeatedUpload) throw new HttpsError('already-exists', MESSAGES.photoExists);
+  const isWritten = await writePhoto(address, bytes);
+  if (!isWritten) throw new HttpsError('already-exists', MESSAGES.photoExists);
 }
 
 async function downloadPhoto(address: PhotoAddress, callerId: string): Promise<Buffer> {

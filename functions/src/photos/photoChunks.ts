@@ -1,4 +1,6 @@
-import { GrpcStatus, type CollectionReference } from 'firebase-admin/firestore';
+import { createHash } from 'node:crypto';
+
+import type { DocumentReference } from 'firebase-admin/firestore';
 
 import type { PhotoAddress } from '@/domain/photoPath';
 
@@ -7,36 +9,55 @@ import { firestore } from '../firebaseAdmin';
 /** A Firestore document holds at most 1 MiB. */
 const CHUNK_BYTES = 900_000;
 
-function getChunkCollection({ teamId, uploaderId, photoId }: PhotoAddress): CollectionReference {
-  return firestore.collection(`photoFiles/${teamId}_${uploaderId}_${photoId}/photoChunks`);
+/** The document holds `{ sha256, chunkCount }`, and its `photoChunks` hold the bytes. */
+function getFileReference({ teamId, uploaderId, photoId }: PhotoAddress): DocumentReference {
+  return firestore.collection('photoFiles').doc(`${teamId}_${uploaderId}_${photoId}`);
 }
 
-/** Stores all chunks in one atomic write. Returns `false`, storing none, if the photo exists. */
-export async function createPhoto(address: PhotoAddress, bytes: Buffer): Promise<boolean> {
-  const batch = firestore.batch();
-  for (let index = 0; index * CHUNK_BYTES < bytes.length; index += 1) {
-    const offset = index * CHUNK_BYTES;
-    batch.create(getChunkCollection(address).doc(String(index)), {
-      index,
-      bytes: bytes.subarray(offset, offset + CHUNK_BYTES),
-    });
-  }
-  try {
-    await batch.commit();
+function listChunkReferences(file: DocumentReference, chunkCount: number): DocumentReference[] {
+  return Array.from({ length: chunkCount }, (_, index) =>
+    file.collection('photoChunks').doc(String(index)),
+  );
+}
+
+/**
+ * Reserves `address` for the hash of `bytes`, then writes the chunks, so that a repeated call
+ * completes an interrupted one. Returns `false` if `address` is reserved for other bytes.
+ */
+export async function writePhoto(address: PhotoAddress, bytes: Buffer): Promise<boolean> {
+  const file = getFileReference(address);
+  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const chunkCount = Math.ceil(bytes.length / CHUNK_BYTES);
+
+  const isReserved = await firestore.runTransaction(async (transaction) => {
+    const storedFile = await transaction.get(file);
+    if (storedFile.exists) return storedFile.get('sha256') === sha256;
+    transaction.create(file, { sha256, chunkCount });
     return true;
-  } catch (error) {
-    if ((error as { code?: unknown }).code === GrpcStatus.ALREADY_EXISTS) return false;
-    throw error;
-  }
+  });
+  if (!isReserved) return false;
+
+  await Promise.all(
+    listChunkReferences(file, chunkCount).map((chunk, index) =>
+      chunk.set({ bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES) }),
+    ),
+  );
+  return true;
 }
 
+/** Returns `null` if the photo does not exist or its upload is incomplete. */
 export async function readPhoto(address: PhotoAddress): Promise<Buffer | null> {
-  const chunks = await getChunkCollection(address).orderBy('index').get();
-  return chunks.empty ? null : Buffer.concat(chunks.docs.map((chunk) => chunk.get('bytes')));
+  const file = await getFileReference(address).get();
+  if (!file.exists) return null;
+  const chunks = await firestore.getAll(...listChunkReferences(file.ref, file.get('chunkCount')));
+  if (!chunks.every((chunk) => chunk.exists)) return null;
+  return Buffer.concat(chunks.map((chunk) => chunk.get('bytes')));
 }
 
 export async function deletePhoto(address: PhotoAddress): Promise<void> {
-  const batch = firestore.batch();
-  for (const chunk of await getChunkCollection(address).listDocuments()) batch.delete(chunk);
+  const file = await getFileReference(address).get();
+  if (!file.exists) return;
+  const batch = firestore.batch().delete(file.ref);
+  for (const chunk of listChunkReferences(file.ref, file.get('chunkCount'))) batch.delete(chunk);
   await batch.commit();
 }

@@ -19,7 +19,7 @@ export const deleteRecord = defineCallable(
     teamId: idSchema,
     collection: string().required().oneOf(DELETABLE_COLLECTIONS),
     id: idSchema,
-    updatedAt: number().strict().required().integer(),
+    updatedAt: number().required().integer(),
   }),
   async ({ teamId, collection, id, updatedAt }, callerId): Promise<void> => {
     await requireOwner(teamId, callerId);

@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { object } from 'yup';
+import { HttpsError } from 'firebase-functions/https';
+import { object, string } from 'yup';
 
 import type { TeamSnapshot } from '@/domain/team';
 
@@ -12,11 +13,15 @@ import {
   getTeamReference,
 } from '../references';
 import { loadUser } from './loadUser';
-import { buildDefaultFactors, buildMembership, buildTeam, teamNameSchema } from './teamDocuments';
+import { buildDefaultFactors, buildMembership, buildTeam, getTeamNameError } from './teamDocuments';
 
 export const createTeam = defineCallable(
-  object({ name: teamNameSchema }),
-  async ({ name }, callerId): Promise<TeamSnapshot> => {
+  object({ name: string().defined() }),
+  async (data, callerId): Promise<TeamSnapshot> => {
+    const name = data.name.trim();
+    const nameError = getTeamNameError(name);
+    if (nameError) throw new HttpsError('invalid-argument', nameError);
+
     const team = buildTeam(name, callerId, Date.now());
     const membership = buildMembership(team.id, await loadUser(callerId), 'owner', team.createdAt);
     const conversionFactors = buildDefaultFactors(team);

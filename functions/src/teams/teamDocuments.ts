@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { string } from 'yup';
-
 import { LIMITS } from '@/domain/limits';
 import type { ConversionFactors } from '@/domain/records';
 import type { Membership, Team, User } from '@/domain/team';
@@ -9,10 +7,11 @@ import type { Membership, Team, User } from '@/domain/team';
 import { MESSAGES } from '../messages';
 import { generateInviteCode } from './inviteCode';
 
-export const teamNameSchema = string()
-  .trim()
-  .required(MESSAGES.missingTeamName)
-  .max(LIMITS.maxNameLength, MESSAGES.longTeamName);
+/** Returns the message to show if the trimmed `name` cannot name a team. */
+export function getTeamNameError(name: string): string | undefined {
+  if (name === '') return MESSAGES.missingTeamName;
+  return name.length > LIMITS.maxNameLength ? MESSAGES.longTeamName : undefined;
+}
 
 export function buildTeam(name: string, ownerId: string, now: number): Team {
   return { id: randomUUID(), name, ownerId, inviteCode: generateInviteCode(), createdAt: now };

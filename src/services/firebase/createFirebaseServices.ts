@@ -1,6 +1,6 @@
 import type { FirebaseApp } from 'firebase/app';
 import type { Auth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 import type { BackendServices } from '../appServices';
@@ -34,6 +34,8 @@ export function createFirebaseServices({
   files,
   photoEndpointUrl,
 }: FirebaseServicesOptions): BackendServices {
+  // At the default level, each request that fails offline is logged with the record in it.
+  setLogLevel('error');
   const firestore = getFirestore(app);
   const functions = getFunctions(app, FUNCTIONS_REGION);
   return {

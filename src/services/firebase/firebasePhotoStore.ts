@@ -1,5 +1,7 @@
 import type { Auth } from 'firebase/auth';
 
+import { getPhotoError } from '@/domain/photoValidation';
+
 import type { FileStorage } from '../fileStorage';
 import type { PhotoStore } from '../photoStore';
 import { ServiceError } from '../serviceError';
@@ -30,10 +32,7 @@ export function createFirebasePhotoStore({
     remotePath: string,
     body?: Uint8Array,
   ): Promise<Uint8Array> {
-    const user = auth.currentUser;
-    if (!user) throw new ServiceError('denied', SIGNED_OUT_MESSAGE);
-    const idToken = await runRequest(() => user.getIdToken());
-
+    const idToken = await runRequest(() => getIdToken(auth));
     const { status, bytes } = await fetchBytes(
       `${endpointUrl}?path=${encodeURIComponent(remotePath)}`,
       {
@@ -51,7 +50,10 @@ export function createFirebasePhotoStore({
 
   return {
     async upload(localPath, remotePath) {
-      await sendRequest('PUT', remotePath, await files.readBytes(localPath));
+      const bytes = await files.readBytes(localPath);
+      const photoError = getPhotoError(bytes);
+      if (photoError) throw new ServiceError('failed', photoError);
+      await sendRequest('PUT', remotePath, bytes);
       return toPhotoUrl(remotePath);
     },
     get: async (url) => sendRequest('GET', toRemotePath(url)),
@@ -59,6 +61,12 @@ export function createFirebasePhotoStore({
       await sendRequest('DELETE', toRemotePath(url));
     },
   };
+}
+
+async function getIdToken(auth: Auth): Promise<string> {
+  await auth.authStateReady();
+  if (!auth.currentUser) throw new ServiceError('denied', SIGNED_OUT_MESSAGE);
+  return auth.currentUser.getIdToken();
 }
 
 async function fetchBytes(

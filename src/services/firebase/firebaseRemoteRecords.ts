@@ -19,10 +19,9 @@ import type { Functions } from 'firebase/functions';
 
 import type { CollectionAddress, RemoteRecords } from '../remoteRecords';
 import { callFunction } from './callFunction';
+import { PULL_PAGE_SIZE } from './pullPageSize';
 import { runRequest } from './runRequest';
 import { toRecord } from './toRecord';
-
-export const PULL_PAGE_SIZE = 200;
 
 export function createFirebaseRemoteRecords(
   firestore: Firestore,

@@ -1,0 +1,4 @@
+import { describeBackendContract } from './contracts/backendContract';
+import { connectEmulatorDevice } from './testing/testDevices';
+
+describeBackendContract(connectEmulatorDevice);
