@@ -39,10 +39,6 @@ const REJECTIONS = {
     'invalidFormat',
     'This file is protected with a password. Ask the sender for a copy without one.',
   ],
-  unsupportedEncoding: [
-    'invalidFormat',
-    'This file uses a text encoding that Sterwood cannot read. Export it again as UTF-8.',
-  ],
   notKml: ['invalidFormat', `This is not a KML or KMZ file. ${EXPORT_REMEDY}`],
   gpxFile: ['invalidFormat', `This is a GPX file, not KML. ${EXPORT_REMEDY}`],
   webPage: [

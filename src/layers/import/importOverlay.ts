@@ -4,7 +4,7 @@ import { hasSignature } from '../byteArrays';
 import { IMPORT_LIMITS } from '../importLimits';
 import { readGroundOverlay } from '../kml/groundOverlay';
 import { getChildText, isMarkedHidden, type XmlElement } from '../kml/xmlElement';
-import { getBaseName, type ReadChunk, type SourceFile } from '../source/sourceFile';
+import { getBaseName, isRemoteHref, type ReadChunk, type SourceFile } from '../source/sourceFile';
 import type { ElementLocation, ImportContext } from './importContext';
 
 /** The formats that the map can draw on both platforms. */
@@ -43,6 +43,7 @@ function isDataUri(href: string): boolean {
 
 /** Google Earth on the web embeds images in the KML as data URIs. */
 function openImage(file: SourceFile, href: string): ReadChunk | undefined {
+  if (isRemoteHref(href)) return undefined;
   if (!isDataUri(href)) return file.findLinkedFile(href)?.openStream();
   try {
     const chunks = [fromBase64(href.slice(href.indexOf(',') + 1).replace(/\s/g, ''))];

@@ -9,7 +9,7 @@ import type { LngLat } from '../layerTypes';
 /** The search runs on an outline with about this many positions per ring. */
 const OUTLINE_POSITION_COUNT = 24;
 const MAX_OUTLINE_RING_COUNT = 12;
-const SEARCH_PRECISION_RATIO = 1 / 16;
+const SEARCH_PRECISION_RATIO = 1 / 10;
 const MAX_MEASURED_POSITION_COUNT = 256;
 
 /** Returns a position inside the largest polygon, halfway along the longest line, or on a point. */

@@ -64,12 +64,9 @@ function* addParts(geometry: PlacemarkGeometry, parent: XmlElement): Task {
       case 'LinearRing':
         addPath(geometry, geometry.lines, yield* readPath(getCoordinateText(element), 'line'));
         break;
-      case 'Track': {
-        const track = yield* readPath(element.text, 'line');
-        if (track !== 'tooFewPositions') addPath(geometry, geometry.lines, track);
-        else addPath(geometry, geometry.points, yield* readPath(element.text, 'point'));
+      case 'Track':
+        addPath(geometry, geometry.lines, yield* readPath(element.text, 'line'));
         break;
-      }
       case 'Polygon':
         yield* addPolygon(geometry, element);
         break;

@@ -27,6 +27,8 @@ export type KmlEvent =
 export class KmlParser {
   private events: KmlEvent[] = [];
   private readonly openElements: XmlElement[] = [];
+  /** The number of open containers, which are the first of `openElements`. */
+  private containerDepth = 0;
   /** Text whose entities are not decoded yet, because one may span two chunks. */
   private undecodedText = '';
   private isInCdata = false;
@@ -50,7 +52,7 @@ export class KmlParser {
         this.isInCdata = false;
       },
     },
-    { xmlMode: true, decodeEntities: false },
+    { xmlMode: true, decodeEntities: false, detachStrings: false },
   );
 
   /** Returns the events that `text` completes. */
@@ -81,6 +83,10 @@ export class KmlParser {
     return this.openElements[this.openElements.length - 1];
   }
 
+  private isAtContainerLevel(): boolean {
+    return this.openElements.length === this.containerDepth;
+  }
+
   private openElement(qualifiedName: string, attributes: Record<string, string>): void {
     this.flushText();
     const parent = this.getCurrentElement();
@@ -99,8 +105,11 @@ export class KmlParser {
       throw new ImportRejection('nestedTooDeeply');
     }
     for (const key in attributes) attributes[key] = decodeEntities(attributes[key]!);
+    if (this.isAtContainerLevel() && CONTAINERS.has(name)) {
+      this.containerDepth++;
+      this.events.push({ type: 'containerStart', name });
+    }
     this.openElements.push({ name, attributes, children: [], text: '' });
-    if (CONTAINERS.has(name)) this.events.push({ type: 'containerStart', name });
   }
 
   private closeElement(qualifiedName: string, isImplied: boolean): void {
@@ -111,15 +120,20 @@ export class KmlParser {
       return;
     }
 
+    const isContainer = this.isAtContainerLevel();
     const element = this.openElements.pop()!;
     const parent = this.getCurrentElement();
     if (parent === undefined) this.hasClosedRoot = true;
-    if (CONTAINERS.has(element.name)) {
+    if (isContainer) {
+      this.containerDepth--;
       this.events.push({ type: 'containerEnd' });
-    } else if (parent === undefined || CONTAINERS.has(parent.name) || FEATURES.has(element.name)) {
+    } else if (parent === undefined || this.isAtContainerLevel()) {
       this.events.push({ type: 'element', element });
       this.bufferedCharacterCount = 0;
       this.bufferedElementCount = 0;
+    } else if (FEATURES.has(element.name)) {
+      // The feature is inside an unknown wrapper, or follows a placemark that lacks its end tag.
+      this.events.push({ type: 'element', element });
     } else if (parent.name === 'Track') {
       // A track has several elements per position. Only the positions are kept, as one text.
       if (element.name === 'coord') parent.text += ` ${toCoordinateTuple(element.text)}`;
@@ -130,9 +144,8 @@ export class KmlParser {
   }
 
   private addText(text: string): void {
-    const element = this.getCurrentElement();
-    if (element === undefined || CONTAINERS.has(element.name)) return;
-    if (this.isInCdata) element.text += text;
+    if (this.isAtContainerLevel()) return;
+    if (this.isInCdata) this.getCurrentElement()!.text += text;
     else this.undecodedText += text;
   }
 

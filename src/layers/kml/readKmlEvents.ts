@@ -1,7 +1,6 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 
-import { ImportRejection } from '../importRejection';
 import type { ReadChunk } from '../source/sourceFile';
 import type { TimeSlicer } from '../timeSlicer';
 import { KmlParser, type KmlEvent } from './kmlParser';
@@ -18,13 +17,15 @@ export async function readKmlEvents(
   onEvents: (events: KmlEvent[]) => Promise<void>,
 ): Promise<{ hasUnreadableLetters: boolean }> {
   const parser = new KmlParser();
-  let decodeChunk: ((bytes: Uint8Array) => string) | undefined;
+  let decoder: TextDecoder | undefined;
   let hasUnreadableLetters = false;
   for (let chunk = await readChunk(); chunk !== null; chunk = await readChunk()) {
-    decodeChunk ??= createDecoder(chunk);
+    decoder ??= createDecoder(chunk);
     for (let start = 0; start < chunk.length; start += SLICE_BYTE_COUNT) {
       await slicer.yieldIfDue();
-      const text = decodeChunk(chunk.subarray(start, start + SLICE_BYTE_COUNT));
+      const text = decoder.decode(chunk.subarray(start, start + SLICE_BYTE_COUNT), {
+        stream: true,
+      });
       hasUnreadableLetters ||= text.includes(REPLACEMENT_CHARACTER);
       await onEvents(parser.parseChunk(text));
     }
@@ -33,15 +34,8 @@ export async function readKmlEvents(
   return { hasUnreadableLetters };
 }
 
-function createDecoder(firstChunk: Uint8Array): (bytes: Uint8Array) => string {
-  const encoding = getEncoding(firstChunk, {
-    defaultEncoding: 'utf-8',
-    maxBytes: SNIFFED_BYTE_COUNT,
-  });
-  try {
-    const decoder = new TextDecoder(encoding);
-    return (bytes) => decoder.decode(bytes, { stream: true });
-  } catch (error) {
-    throw new ImportRejection('unsupportedEncoding', { cause: error });
-  }
+function createDecoder(firstChunk: Uint8Array): TextDecoder {
+  return new TextDecoder(
+    getEncoding(firstChunk, { defaultEncoding: 'utf-8', maxBytes: SNIFFED_BYTE_COUNT }),
+  );
 }
