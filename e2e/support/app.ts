@@ -63,5 +63,7 @@ export async function reopenApp(page: Page): Promise<void> {
   await page.route(`${PREVIEW_URL}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
+  // Chromium does not treat a page that was served this way as local.
+  await page.context().grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
   await loadPreview(page);
 }

@@ -4,10 +4,11 @@ import { EMULATOR_PORTS } from '@dev/backend/emulatorConfig';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
 
-/** Messages that do not come from the app's code and do not occur on a phone. */
 const IGNORED_MESSAGES = [
   // Chromium's software renderer, when a screenshot reads the map's pixels.
   /GL Driver Message|software WebGL/,
+  // The Firestore SDK logs each failed request, which the sync cycle then handles.
+  /@firebase\/firestore: .*(RPC_ERROR|RestConnection RPC)/,
 ];
 
 /** Chromium logs every failed request, also a refused sign-in or one made while offline. */
