@@ -6,7 +6,7 @@ import { useEffect, useRef, useState, type CSSProperties, type ReactElement } fr
 
 import { MAP_FLIGHT_DURATION_MS, MAP_MAX_ZOOM, type MapViewProps } from '@/services/mapView';
 
-import { toMapLibreStyle } from './mapLibreStyle';
+import { applyMapStyle, toMapLibreStyle } from './mapLibreStyle';
 import { subscribeToPresses } from './subscribeToPresses';
 
 /** The container exposes its map, so that end-to-end tests can query what is rendered. */
@@ -35,6 +35,7 @@ export function MapLibreView(props: MapViewProps): ReactElement {
   const { mapStyle, camera, isInteractive, ornamentInsets } = props;
   const containerRef = useRef<MapContainer>(null);
   const propsRef = useRef(props);
+  const appliedStyleRef = useRef(mapStyle);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
 
   useEffect(() => {
@@ -49,7 +50,9 @@ export function MapLibreView(props: MapViewProps): ReactElement {
   }, []);
 
   useEffect(() => {
-    loadedMap?.setStyle(toMapLibreStyle(mapStyle), { validate: false });
+    if (!loadedMap) return;
+    applyMapStyle(loadedMap, mapStyle, appliedStyleRef.current);
+    appliedStyleRef.current = mapStyle;
   }, [loadedMap, mapStyle]);
 
   useEffect(() => {

@@ -1,5 +1,10 @@
 import JSZip from 'jszip';
-import { addProtocol, type StyleSpecification } from 'maplibre-gl';
+import {
+  addProtocol,
+  type GeoJSONSource,
+  type Map as MapLibreMap,
+  type StyleSpecification,
+} from 'maplibre-gl';
 
 import { getGlyphArchiveAsset } from '@/services/mapGlyphs';
 import type { MapStyle, StyleSource } from '@/services/mapView';
@@ -37,4 +42,20 @@ export function toMapLibreStyle(mapStyle: MapStyle): StyleSpecification {
     sources,
     layers: mapStyle.layers.filter((layer) => !('source' in layer) || layer.source in sources),
   };
+}
+
+/** Updates only the changed data if the layers are the same, as `setStyle` clones all data. */
+export function applyMapStyle(map: MapLibreMap, next: MapStyle, previous: MapStyle): void {
+  const hasSameLayers =
+    next.layers.length === previous.layers.length &&
+    next.layers.every((layer, index) => layer === previous.layers[index]);
+  if (!hasSameLayers) {
+    map.setStyle(toMapLibreStyle(next));
+    return;
+  }
+  for (const [id, source] of Object.entries(next.sources)) {
+    if (source.type === 'geojson' && source !== previous.sources[id]) {
+      map.getSource<GeoJSONSource>(id)!.setData(source.data);
+    }
+  }
 }

@@ -40,11 +40,8 @@ export function MiniMap({ position, color = COLORS.primary, onPress }: MiniMapPr
   const { lat, lng } = position;
   const camera = useMemo(() => ({ center: { lat, lng }, zoom: MINI_MAP_ZOOM }), [lat, lng]);
   const groundStyle = useMemo(() => buildGroundStyle({ baseMap, layers }), [baseMap, layers]);
-  const mapStyle = mergeStyles([
-    groundStyle,
-    buildUserPositionStyle(userPosition),
-    buildPinStyle(position, color),
-  ]);
+  const pinStyle = useMemo(() => buildPinStyle(camera.center, color), [camera, color]);
+  const mapStyle = mergeStyles([groundStyle, buildUserPositionStyle(userPosition), pinStyle]);
 
   return (
     <View style={styles.frame}>

@@ -36,7 +36,8 @@ function createFilter(layer: Layer, condition: Expression): Expression {
 function createCasing({ color, opacity, width }: StrokePaint): StrokePaint {
   return {
     color: getCasingColor(color),
-    opacity: opacity * CASING_OPACITY,
+    // Squared, so that the edge of a faint line does not outshine the line.
+    opacity: opacity ** 2 * CASING_OPACITY,
     width: width + 2 * CASING_WIDTH,
   };
 }

@@ -7,7 +7,8 @@ import { createCollection, createPointFeature } from './styleParts';
 
 export const USER_POSITION_SOURCE_ID = 'user-position';
 
-const MIN_HALO_RADIUS = 18;
+/** Larger than any marker, so that the position shows when the user stands at a stack. */
+const HALO_RADIUS = 24;
 
 const USER_POSITION_LAYERS: StyleLayer[] = [
   {
@@ -33,9 +34,12 @@ const USER_POSITION_LAYERS: StyleLayer[] = [
     source: USER_POSITION_SOURCE_ID,
     type: 'circle',
     paint: {
-      'circle-radius': MIN_HALO_RADIUS,
+      'circle-radius': HALO_RADIUS,
       'circle-color': MAP_COLORS.userPosition,
-      'circle-opacity': 0.18,
+      'circle-opacity': 0.2,
+      'circle-stroke-width': 1,
+      'circle-stroke-color': MAP_COLORS.userPosition,
+      'circle-stroke-opacity': 0.5,
     },
   },
   {
@@ -43,7 +47,7 @@ const USER_POSITION_LAYERS: StyleLayer[] = [
     source: USER_POSITION_SOURCE_ID,
     type: 'circle',
     paint: {
-      'circle-radius': 6,
+      'circle-radius': 7,
       'circle-color': MAP_COLORS.userPosition,
       'circle-stroke-width': 2.5,
       'circle-stroke-color': MAP_COLORS.halo,

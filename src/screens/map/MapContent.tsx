@@ -13,13 +13,10 @@ import { CLOSE_ZOOM, type Viewport } from '@/layers/style/mapCamera';
 import { ImportOutcomePanel, needsAttention } from './import/ImportOutcomePanel';
 import { MapControls } from './MapControls';
 import { MapPanels } from './MapPanels';
+import { getDetailPanelHeight, getListPanelHeight } from './panelHeights';
 import { useMapCamera } from './useMapCamera';
 import { useMapPanel } from './useMapPanel';
 import { useMapStyle } from './useMapStyle';
-
-/** The least height of map that a panel leaves visible below the status bar. */
-const MIN_MAP_HEIGHT = 132;
-const MAX_PANEL_HEIGHT = 500;
 
 interface MapContentProps {
   viewport: Viewport;
@@ -41,7 +38,8 @@ export function MapContent({ viewport, routeCenter }: MapContentProps): ReactEle
   );
   const { access, requestAccess } = user;
   const top = viewport.coveredTop + SPACING.md;
-  const freeHeight = viewport.height - viewport.coveredTop - MIN_MAP_HEIGHT;
+  const isDetailPanel = hasImportOutcome || panel?.type === 'feature' || panel?.type === 'markers';
+  const maxHeight = isDetailPanel ? getDetailPanelHeight(viewport) : getListPanelHeight(viewport);
 
   useEffect(() => {
     // The GPS button reports a failure if the user asks for the position.
@@ -79,7 +77,7 @@ export function MapContent({ viewport, routeCenter }: MapContentProps): ReactEle
         style={[styles.layersButton, { top }]}
       />
       <View
-        style={[styles.bottom, { maxHeight: Math.min(freeHeight, MAX_PANEL_HEIGHT) }]}
+        style={[styles.bottom, { maxHeight }]}
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
       >
         {hasImportOutcome && (
@@ -95,7 +93,7 @@ export function MapContent({ viewport, routeCenter }: MapContentProps): ReactEle
           <MapPanels
             panel={panel}
             onChangePanel={setPanel}
-            onShowBounds={cameraControls.fitAbovePanel}
+            onShowBounds={cameraControls.fitBounds}
             onShowFeature={showFeature}
           />
         )}

@@ -9,6 +9,7 @@ import { useToast } from '@/hooks/useFeedback';
 import type { UserPosition } from '@/hooks/useUserPosition';
 import type { ContainingFeature } from '@/layers/layerTypes';
 
+import { EmptyMapCard } from './EmptyMapCard';
 import { ImportProgressCard } from './import/ImportProgressCard';
 import { LocationPill } from './LocationPill';
 
@@ -71,6 +72,7 @@ export function MapControls({ user, onShowUser, onShowFeature }: MapControlsProp
           style={styles.trailingButton}
         />
       </View>
+      <EmptyMapCard />
       <ImportProgressCard />
     </View>
   );

@@ -4,7 +4,7 @@ import { BackHandler, Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SheetPanel, type SheetPanelProps } from '@/components/SheetPanel';
-import { COLORS, SPACING } from '@/constants/theme';
+import { COLORS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 
 interface MapPanelProps extends SheetPanelProps {
   /** Returns to the panel that opened this one. */
@@ -39,10 +39,16 @@ export function MapPanel({ onBack, ...panelProps }: MapPanelProps): ReactElement
 
 /** The part of a panel that scrolls, between its header and its buttons. */
 export function PanelBody({ children }: { children: ReactNode }): ReactElement {
-  return <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>;
+  return (
+    <ScrollView style={styles.scrollView} contentContainerStyle={styles.body}>
+      {children}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
   backButton: { marginHorizontal: -SPACING.md },
-  body: { gap: SPACING.md },
+  // It spans the panel's padding, so that rows of chips can scroll to the screen's edges.
+  scrollView: { marginHorizontal: -SCREEN_MARGIN },
+  body: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
 });

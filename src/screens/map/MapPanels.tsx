@@ -38,7 +38,10 @@ export function MapPanels(props: MapPanelsProps): ReactElement {
       return (
         <LayerSettingsPanel
           layer={layer}
-          onShowLayer={() => onShowBounds(layer.content.bounds)}
+          onShowLayer={() => {
+            onClose();
+            onShowBounds(layer.content.bounds);
+          }}
           onShowFeature={(featureId) => onShowFeature({ layerId: layer.id, featureId })}
           onOpenFolders={() => onChangePanel({ type: 'layerFolders', layerId: layer.id })}
           onBack={() => onChangePanel({ type: 'layers' })}

@@ -13,9 +13,9 @@ import {
 import { UNCLUSTERED_ZOOM } from '@/layers/style/markerStyle';
 import type { MapCamera } from '@/services/mapView';
 
+import { getDetailPanelHeight } from './panelHeights';
+
 const OVERVIEW_CAMERA: MapCamera = { center: { lat: 46, lng: 20 }, zoom: 2.5 };
-/** The usual height of a panel. The camera moves before the panel can be measured. */
-const PANEL_HEIGHT = 360;
 
 export interface MapCameraControls {
   camera: MapCamera;
@@ -23,6 +23,7 @@ export interface MapCameraControls {
   uncoveredHeight: number;
   centerOn(target: Coordinates, zoom: number): void;
   centerAbovePanel(target: Coordinates, zoom: number): void;
+  fitBounds(bounds: Bounds): void;
   fitAbovePanel(bounds: Bounds): void;
 }
 
@@ -49,10 +50,7 @@ export function useMapCamera(
   const getContentBounds = useContentBounds();
   const [camera, setCamera] = useState<MapCamera | null>(null);
   const [shownRouteCenter, setShownRouteCenter] = useState<Coordinates>();
-  const panelViewport = {
-    ...viewport,
-    coveredBottom: Math.min(PANEL_HEIGHT, viewport.height * 0.6),
-  };
+  const panelViewport = { ...viewport, coveredBottom: getDetailPanelHeight(viewport) };
 
   if (routeCenter && routeCenter !== shownRouteCenter) {
     setShownRouteCenter(routeCenter);
@@ -67,6 +65,7 @@ export function useMapCamera(
     uncoveredHeight: viewport.height - panelViewport.coveredBottom,
     centerOn: ({ lat, lng }, zoom) => setCamera({ center: { lat, lng }, zoom }),
     centerAbovePanel: (target, zoom) => setCamera(centerCamera(target, zoom, panelViewport)),
+    fitBounds: (bounds) => setCamera(fitCamera(bounds, viewport)),
     fitAbovePanel: (bounds) => setCamera(fitCamera(bounds, panelViewport)),
   };
 }

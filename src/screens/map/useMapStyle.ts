@@ -35,7 +35,7 @@ export function useMapStyle(
   );
   return useMemo(
     () =>
-      mergeStyles([groundStyle, fieldPointStyle, stackStyle, buildUserPositionStyle(userPosition)]),
+      mergeStyles([groundStyle, buildUserPositionStyle(userPosition), fieldPointStyle, stackStyle]),
     [groundStyle, fieldPointStyle, stackStyle, userPosition],
   );
 }

@@ -4,8 +4,9 @@ import { formatCount, formatVolume } from '@/domain/format';
 import { formatArea, formatDistance } from '@/domain/geodesy';
 import type { Stack } from '@/domain/records';
 import { sumVolumes } from '@/domain/volume';
-import { containsPosition } from '@/layers/containsPosition';
 import type { LayerFeature } from '@/layers/layerTypes';
+
+import { filterByPolygon } from './filterByPolygon';
 
 export function listFeatureStats(feature: LayerFeature, stacks: readonly Stack[]): Stat[] {
   switch (feature.kind) {
@@ -14,9 +15,7 @@ export function listFeatureStats(feature: LayerFeature, stacks: readonly Stack[]
     case 'line':
       return [{ label: 'Length', value: formatDistance(feature.lengthM) }];
     case 'polygon': {
-      const stacksInside = stacks.filter(
-        ({ position }) => position && containsPosition(feature, position),
-      );
+      const stacksInside = filterByPolygon(stacks, feature);
       return [
         { label: 'Area', value: formatArea(feature.areaM2) },
         { label: 'Perimeter', value: formatDistance(feature.perimeterM) },
