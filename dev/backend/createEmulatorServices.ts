@@ -8,12 +8,10 @@ import {
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
+import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import type { BackendServices } from '@/services/appServices';
 import type { FileStorage } from '@/services/fileStorage';
-import {
-  createFirebaseServices,
-  FUNCTIONS_REGION,
-} from '@/services/firebase/createFirebaseServices';
+import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID } from './emulatorConfig';
 

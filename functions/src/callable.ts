@@ -1,6 +1,8 @@
 import { HttpsError, onCall, type CallableFunction } from 'firebase-functions/https';
 import { string, ValidationError, type Schema } from 'yup';
 
+import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
+
 import { MESSAGES } from './messages';
 
 /** Excludes `/`, so that an id cannot address another document. */
@@ -13,7 +15,7 @@ export function defineCallable<Data, Result>(
   schema: Schema<Data>,
   handleCall: (data: Data, callerId: string) => Promise<Result>,
 ): CallableFunction<unknown, Promise<Result>> {
-  return onCall<unknown, Promise<Result>>(async (request) => {
+  return onCall<unknown, Promise<Result>>({ region: FUNCTIONS_REGION }, async (request) => {
     if (!request.auth) throw new HttpsError('unauthenticated', MESSAGES.signedOut);
     return handleCall(parseData(schema, request.data), request.auth.uid);
   });

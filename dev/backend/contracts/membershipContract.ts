@@ -3,11 +3,11 @@ import { beforeAll, describe, expect, test } from '@jest/globals';
 import type { Membership, TeamSnapshot } from '@/domain/team';
 
 import {
-  createTestTeam,
+  createTeamCallers,
   signUp,
   type ConnectDevice,
   type SignedInDevice,
-  type TestTeam,
+  type TeamCallers,
 } from '../testing/testDevices';
 
 const UNKNOWN_CODE = 'ZZZZZZZZ';
@@ -28,10 +28,10 @@ async function failToJoin(device: SignedInDevice, attemptCount: number): Promise
 
 export function describeMembershipContract(connectDevice: ConnectDevice): void {
   describe('TeamApi.joinTeam', () => {
-    let team: TestTeam;
+    let team: TeamCallers;
 
     beforeAll(async () => {
-      team = await createTestTeam(connectDevice);
+      team = await createTeamCallers(connectDevice);
     });
 
     test('adds the caller as a member, with the display name and e-mail address', async () => {
@@ -164,10 +164,10 @@ export function describeMembershipContract(connectDevice: ConnectDevice): void {
     });
 
     describe('callers', () => {
-      let team: TestTeam;
+      let team: TeamCallers;
 
       beforeAll(async () => {
-        team = await createTestTeam(connectDevice);
+        team = await createTeamCallers(connectDevice);
       });
 
       test('refuses to remove the owner', async () => {

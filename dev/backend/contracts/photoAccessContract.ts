@@ -7,7 +7,7 @@ import {
   uploadBytes,
 } from '../testing/samplePhotos';
 import { createSampleRecord } from '../testing/sampleRecords';
-import { createTestTeam, type ConnectDevice, type TestTeam } from '../testing/testDevices';
+import { createTeamCallers, type ConnectDevice, type TeamCallers } from '../testing/testDevices';
 
 const DENIED = { kind: 'denied' };
 const NON_MEMBERS = ['removedMember', 'outsider', 'signedOut'] as const;
@@ -15,10 +15,10 @@ const NON_MEMBERS = ['removedMember', 'outsider', 'signedOut'] as const;
 export function describePhotoAccessContract(connectDevice: ConnectDevice): void {
   describe('photo access', () => {
     const bytes = createJpegBytes();
-    let team: TestTeam;
+    let team: TeamCallers;
 
     beforeAll(async () => {
-      team = await createTestTeam(connectDevice);
+      team = await createTeamCallers(connectDevice);
     });
 
     async function uploadAsAuthor(): Promise<{ remotePath: string; url: string }> {

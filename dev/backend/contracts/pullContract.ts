@@ -8,10 +8,10 @@ import { PULL_PAGE_SIZE } from '@/services/firebase/pullPageSize';
 
 import { createSampleRecord } from '../testing/sampleRecords';
 import {
-  createTestTeam,
+  createTeamCallers,
   type ConnectDevice,
   type TestDevice,
-  type TestTeam,
+  type TeamCallers,
 } from '../testing/testDevices';
 
 const NON_MEMBERS = ['removedMember', 'outsider', 'signedOut'] as const;
@@ -19,10 +19,10 @@ const NON_MEMBERS = ['removedMember', 'outsider', 'signedOut'] as const;
 /** Each test that writes has a collection of its own. */
 export function describePullContract(connectDevice: ConnectDevice): void {
   describe('RemoteRecords.pullRecords and countRecords', () => {
-    let team: TestTeam;
+    let team: TeamCallers;
 
     beforeAll(async () => {
-      team = await createTestTeam(connectDevice);
+      team = await createTeamCallers(connectDevice);
     });
 
     async function pushRecord(

@@ -4,7 +4,7 @@ import { COLLECTION_NAMES, type Stack } from '@/domain/records';
 import type { CollectionAddress } from '@/services/remoteRecords';
 
 import { createSampleRecord } from '../testing/sampleRecords';
-import { createTestTeam, type ConnectDevice, type TestTeam } from '../testing/testDevices';
+import { createTeamCallers, type ConnectDevice, type TeamCallers } from '../testing/testDevices';
 
 const MINUTE_MS = 60_000;
 const DENIED = { kind: 'denied' };
@@ -13,11 +13,11 @@ const MEMBER_COLLECTIONS = COLLECTION_NAMES.filter((name) => name !== 'conversio
 
 export function describeRemoteRecordsContract(connectDevice: ConnectDevice): void {
   describe('RemoteRecords', () => {
-    let team: TestTeam;
+    let team: TeamCallers;
     let stacks: CollectionAddress;
 
     beforeAll(async () => {
-      team = await createTestTeam(connectDevice);
+      team = await createTeamCallers(connectDevice);
       stacks = { teamId: team.teamId, collection: 'stacks' };
     });
 

@@ -4,11 +4,11 @@ import { LIMITS } from '@/domain/limits';
 import type { TeamSnapshot } from '@/domain/team';
 
 import {
-  createTestTeam,
+  createTeamCallers,
   signUp,
   type ConnectDevice,
   type SignedInDevice,
-  type TestTeam,
+  type TeamCallers,
 } from '../testing/testDevices';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -83,10 +83,10 @@ export function describeTeamApiContract(connectDevice: ConnectDevice): void {
   });
 
   describe('TeamApi.listTeams and getTeam', () => {
-    let team: TestTeam;
+    let team: TeamCallers;
 
     beforeAll(async () => {
-      team = await createTestTeam(connectDevice);
+      team = await createTeamCallers(connectDevice);
     });
 
     test('lists owned and joined teams', async () => {

@@ -16,7 +16,7 @@ export type SignedInDevice = TestDevice & { user: User };
 /** Returns a new, signed-out device of the backend under test. */
 export type ConnectDevice = () => TestDevice;
 
-export interface TestTeam {
+export interface TeamCallers {
   teamId: string;
   inviteCode: string;
   owner: SignedInDevice;
@@ -56,7 +56,7 @@ export async function signUp(
 }
 
 /** Creates a team and one device for each kind of caller. */
-export async function createTestTeam(connectDevice: ConnectDevice): Promise<TestTeam> {
+export async function createTeamCallers(connectDevice: ConnectDevice): Promise<TeamCallers> {
   const owner = await signUp(connectDevice());
   const author = await signUp(connectDevice());
   const teammate = await signUp(connectDevice());

@@ -1,5 +1,6 @@
 import { HttpsError, onRequest, type Request } from 'firebase-functions/https';
 
+import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import { parsePhotoPath, type PhotoAddress } from '@/domain/photoPath';
 import { getPhotoError } from '@/domain/photoValidation';
 
@@ -13,7 +14,7 @@ import { deletePhoto, readPhoto, writePhoto } from './photoChunks';
  * bearer token. A refusal is `{ "message": string }`. CORS allows any origin: no cookie is read.
  */
 export const handlePhotoRequest = onRequest(
-  { cors: true, memory: '512MiB', concurrency: 20, timeoutSeconds: 180 },
+  { region: FUNCTIONS_REGION, cors: true, memory: '512MiB', concurrency: 20, timeoutSeconds: 180 },
   async (request, response) => {
     try {
       const callerId = await authenticateCaller(request);

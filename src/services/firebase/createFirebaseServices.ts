@@ -3,15 +3,14 @@ import type { Auth } from 'firebase/auth';
 import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
+import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
+
 import type { BackendServices } from '../appServices';
 import type { FileStorage } from '../fileStorage';
 import { createFirebaseAuth } from './firebaseAuth';
 import { createFirebasePhotoStore } from './firebasePhotoStore';
 import { createFirebaseRemoteRecords } from './firebaseRemoteRecords';
 import { createFirebaseTeamApi } from './firebaseTeamApi';
-
-/** The default region of the Functions SDKs, on the client and on the server. */
-export const FUNCTIONS_REGION = 'us-central1';
 
 interface FirebaseServicesOptions {
   app: FirebaseApp;
@@ -34,8 +33,8 @@ export function createFirebaseServices({
   files,
   photoEndpointUrl,
 }: FirebaseServicesOptions): BackendServices {
-  // At the default level, each request that fails offline is logged with the record in it.
-  setLogLevel('error');
+  // Otherwise each request that fails offline is also logged, with the record in it.
+  setLogLevel('silent');
   const firestore = getFirestore(app);
   const functions = getFunctions(app, FUNCTIONS_REGION);
   return {
