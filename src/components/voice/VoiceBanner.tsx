@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +6,7 @@ import { SCREEN_MARGIN, SHADOWS, SPACING } from '@/constants/theme';
 
 import { IconButton } from '../IconButton';
 import { ListCard } from '../ListCard';
-import { useVoice, useVoiceState, type BannerMessage } from './voiceContext';
+import { BannerMessageContext, useVoice, useVoiceState, type BannerMessage } from './voiceContext';
 
 const APPEARANCES = {
   listening: { icon: 'mic', tone: 'red' },
@@ -14,15 +14,18 @@ const APPEARANCES = {
   rejected: { icon: 'alert', tone: 'amber' },
 } as const;
 
-interface VoiceBannerProps {
-  message: BannerMessage;
-  onDismiss: () => void;
+/**
+ * Shows the listening state and the heard text over the header, where it hides neither the field
+ * nor the keyboard. A modal with voice buttons renders its own, because it covers the provider's.
+ */
+export function VoiceBanner(): ReactElement | null {
+  const message = useContext(BannerMessageContext);
+  return message && <MessageCard message={message} />;
 }
 
-/** Covers the header, where it hides neither the field nor the keyboard. */
-export function VoiceBanner({ message, onDismiss }: VoiceBannerProps): ReactElement | null {
+function MessageCard({ message }: { message: BannerMessage }): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const { controller } = useVoice();
+  const { controller, setBannerMessage } = useVoice();
   const { listeningOwnerId, interimTranscript } = useVoiceState((state) => state);
   const isListening = message.status === 'listening';
   if (isListening && message.ownerId !== listeningOwnerId) return null;
@@ -37,7 +40,9 @@ export function VoiceBanner({ message, onDismiss }: VoiceBannerProps): ReactElem
           <IconButton
             icon="close"
             label={isListening ? 'Cancel listening' : 'Dismiss'}
-            onPress={isListening ? () => controller.cancelListening(message.ownerId) : onDismiss}
+            onPress={() =>
+              isListening ? controller.cancelListening(message.ownerId) : setBannerMessage(null)
+            }
           />
         }
         style={styles.card}

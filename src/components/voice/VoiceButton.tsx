@@ -26,7 +26,7 @@ interface VoiceButtonProps {
 
 /** Fills one form field by voice. Renders nothing if speech recognition is unavailable. */
 export function VoiceButton({ fieldLabel, input, onValue }: VoiceButtonProps): ReactElement | null {
-  const { showBanner } = useVoice();
+  const { setBannerMessage } = useVoice();
   const messages = INPUT_MESSAGES[input.kind];
 
   function handleTranscripts(transcripts: [string, ...string[]]): void {
@@ -35,25 +35,25 @@ export function VoiceButton({ fieldLabel, input, onValue }: VoiceButtonProps): R
     );
     const detail = formatHeardText(transcript);
     if (value === null) {
-      showBanner({ status: 'rejected', title: messages.rejection, detail });
+      setBannerMessage({ status: 'rejected', title: messages.rejection, detail });
       return;
     }
     onValue(value);
     const title = input.kind === 'dictation' ? `${fieldLabel} added` : `${fieldLabel}: ${value}`;
-    showBanner({ status: 'accepted', title, detail });
+    setBannerMessage({ status: 'accepted', title, detail });
   }
 
   const { ownerId, isAvailable, isListening, start, finish } = useMicrophone({
     mode: input.kind === 'dictation' ? 'dictation' : 'value',
     expectedPhrases: listExpectedPhrases(input),
     onTranscripts: handleTranscripts,
-    onProblem: (problem) => showBanner({ status: 'rejected', ...PROBLEM_MESSAGES[problem] }),
+    onProblem: (problem) => setBannerMessage({ status: 'rejected', ...PROBLEM_MESSAGES[problem] }),
   });
   if (!isAvailable) return null;
 
   function startListening(): void {
     const title = `Listening: ${fieldLabel}`;
-    showBanner({ status: 'listening', ownerId, title, detail: messages.hint });
+    setBannerMessage({ status: 'listening', ownerId, title, detail: messages.hint });
     start();
   }
 

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { useServices } from '@/hooks/useServices';
 
 import { VoiceBanner } from './VoiceBanner';
-import { VoiceContext, type BannerMessage } from './voiceContext';
+import { BannerMessageContext, VoiceContext, type BannerMessage } from './voiceContext';
 import { createVoiceController } from './voiceController';
 
 const RESULT_DURATION_MS = { accepted: 2500, rejected: 6000 };
@@ -13,7 +13,10 @@ export function VoiceProvider({ children }: { children: ReactNode }): ReactEleme
   const { speech, connectivity, clock } = useServices();
   const [message, setMessage] = useState<BannerMessage | null>(null);
   const voice = useMemo(
-    () => ({ controller: createVoiceController({ speech, connectivity }), showBanner: setMessage }),
+    () => ({
+      controller: createVoiceController({ speech, connectivity }),
+      setBannerMessage: setMessage,
+    }),
     [speech, connectivity],
   );
 
@@ -26,8 +29,10 @@ export function VoiceProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <VoiceContext value={voice}>
-      {children}
-      {message && <VoiceBanner message={message} onDismiss={() => setMessage(null)} />}
+      <BannerMessageContext value={message}>
+        {children}
+        <VoiceBanner />
+      </BannerMessageContext>
     </VoiceContext>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import { useStore } from 'zustand';
 
 import { createRequiredContext } from '@/hooks/createRequiredContext';
@@ -11,10 +12,13 @@ export type BannerMessage = VoiceMessage &
 
 interface VoiceContextValue {
   controller: VoiceController;
-  showBanner(message: BannerMessage): void;
+  setBannerMessage(message: BannerMessage | null): void;
 }
 
 export const [VoiceContext, useVoice] = createRequiredContext<VoiceContextValue>('VoiceContext');
+
+/** Separate from `VoiceContext`, so that a new message renders no voice button. */
+export const BannerMessageContext = createContext<BannerMessage | null>(null);
 
 export function useVoiceState<T>(selector: (state: VoiceState) => T): T {
   return useStore(useVoice().controller.state, selector);

@@ -14,7 +14,7 @@ export function createTargetFields(
   return {
     compartmentId: tally.compartmentId,
     sourceTallyId: tally.id,
-    rows: tally.rows,
+    rows: [...tally.rows],
     targetVolumeM3: volumeM3,
     excludedTreeCount,
   };

@@ -24,9 +24,15 @@ export function TallyStatus({ production }: { production: Production }): ReactEl
   }
 
   const { treeCount, volumeM3 } = summarizeRows(latestTally.rows, volumePerTreeByClass);
-  const description = `The tally of ${formatDate(latestTally.measuredAt)} has ${formatCount(treeCount, 'tree')} and ${formatVolume(volumeM3)} m³.`;
+  const description = `The tally of ${formatDate(latestTally.measuredAt)} has ${formatCount(treeCount, 'tree')} and ${formatVolume(volumeM3)}\u00a0m³.`;
   if (!target)
-    return <EmptyState icon="flag-outline" title="No target yet" message={description} />;
+    return (
+      <EmptyState
+        icon="flag-outline"
+        title="No target yet"
+        message={`${description} Import it as the target.`}
+      />
+    );
   return (
     <Notice
       tone="blue"

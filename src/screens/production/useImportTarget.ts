@@ -20,8 +20,8 @@ interface TargetImport {
 function describeImport(tally: Tally, fields: TargetFields, target?: ProductionTarget): string {
   const { targetVolumeM3, excludedTreeCount } = fields;
   return [
-    `The tally of ${formatDate(tally.measuredAt)} gives ${formatVolume(targetVolumeM3)} m³.`,
-    target && `It replaces the target of ${formatVolume(target.targetVolumeM3)} m³.`,
+    `The tally of ${formatDate(tally.measuredAt)} gives ${formatVolume(targetVolumeM3)}\u00a0m³.`,
+    target && `It replaces the target of ${formatVolume(target.targetVolumeM3)}\u00a0m³.`,
     excludedTreeCount > 0 &&
       `It leaves out ${formatCount(excludedTreeCount, 'tree')} with no factor.`,
   ]
@@ -42,7 +42,7 @@ export function useImportTarget(target: ProductionTarget | undefined): TargetImp
     const shouldOpen = await confirm({
       title: 'No volume to import',
       message: 'No tree in the tally has a factor. The team owner sets them by diameter class.',
-      confirmLabel: 'Open per-tree volumes',
+      confirmLabel: 'Open tree volumes',
     });
     const [firstRow] = listRowsWithoutFactor(tally.rows, volumePerTreeByClass);
     if (shouldOpen)

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { groupByCompartment } from '@/domain/production/productionProgress';
 import {
   findLatestTally,
@@ -56,7 +54,7 @@ export function useProduction(compartmentId: string): Production {
   const { volumePerTreeByClass } = useConversionFactors();
 
   const stacks = useStacksByCompartment().get(canonicalId) ?? NO_RECORDS;
-  const producedM3 = useMemo(() => sumVolumes(stacks, ({ volumeM3 }) => volumeM3), [stacks]);
+  const producedM3 = sumVolumes(stacks, ({ volumeM3 }) => volumeM3);
   const latestTally = findLatestTally(
     getTallyGroups(compartments)(tallies.listActive()).get(canonicalId) ?? NO_RECORDS,
   );

@@ -15,7 +15,7 @@ export function TreeVolumesScreen({
   const { isOwner } = useTeam();
   return (
     <Screen>
-      <ScreenHeader overline="Settings" title="Per-tree volumes" onBack={navigation.goBack} />
+      <ScreenHeader overline="Settings" title="Tree volumes" onBack={navigation.goBack} />
       {isOwner ? (
         <TreeVolumeEditor focusedClassCm={route.params?.diameterClassCm} />
       ) : (

@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { TeamScreenProps } from '@/app/routes';
 import { HeaderFigure, HeaderWell } from '@/components/HeaderWell';
@@ -9,7 +9,7 @@ import { ReadOnlyNotice } from '@/components/ReadOnlyNotice';
 import { bodyStyles, Screen, ScrollBody } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Sheet } from '@/components/Sheet';
-import { COLORS, SCREEN_MARGIN } from '@/constants/theme';
+import { COLORS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { formatCount, formatDate, formatNumber, formatVolume, joinLabels } from '@/domain/format';
 import { canEditRecord } from '@/domain/permissions';
 import { summarizeRows } from '@/domain/tally/tallyTotals';
@@ -65,12 +65,15 @@ export function TallyEditorScreen({
               label="Summary"
               variant="header"
               onPress={() => setIsSummaryOpen(true)}
+              style={styles.summaryButton}
             />
           ) : undefined
         }
       >
         <HeaderWell>
-          <HeaderFigure label="Trees" value={formatNumber(treeCount)} />
+          <View style={styles.treeCount}>
+            <HeaderFigure label="Trees" value={formatNumber(treeCount)} />
+          </View>
           <HeaderFigure label={volumeLabel} value={formatVolume(volumeM3)} unit="m³" />
         </HeaderWell>
       </ScreenHeader>
@@ -103,6 +106,9 @@ export function TallyEditorScreen({
 }
 
 const styles = StyleSheet.create({
+  // Leaves room for a three-digit compartment on a 360-point screen.
+  summaryButton: { marginLeft: -SPACING.md },
+  treeCount: { flexGrow: 1 },
   sheet: { gap: 0, backgroundColor: COLORS.background },
   sheetBody: { marginHorizontal: -SCREEN_MARGIN },
 });

@@ -16,7 +16,7 @@ import { countTrees } from '@/domain/tally/tallyTotals';
 import { normalizeText } from '@/domain/text';
 import { useCompartments } from '@/hooks/useCompartments';
 import { useRecords } from '@/hooks/useRecords';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useIsRestoring } from '@/hooks/useSyncStatus';
 
 import { ProductionCard } from '../production/ProductionCard';
 import { ProductionFigure } from '../production/ProductionFigure';
@@ -45,7 +45,7 @@ const EMPTY_STATES = {
 export function TallyScreen(): ReactElement {
   const tallies = useRecords('tallies');
   const compartments = useCompartments();
-  const { isRestoring } = useSyncStatus();
+  const isRestoring = useIsRestoring();
   const [segment, setSegment] = useState<Segment>('tallies');
   const [searchText, setSearchText] = useState('');
   const [isCreating, setIsCreating] = useState(false);

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { deviceSpeech } from './deviceSpeech';
 
 jest.mock('expo-speech-recognition', () => {
-  const { EventEmitter } = require('node:events');
+  const { EventEmitter } = jest.requireActual('node:events');
   const emitter = new EventEmitter();
   return {
     ExpoSpeechRecognitionModule: {

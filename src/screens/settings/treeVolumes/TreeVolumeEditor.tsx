@@ -58,7 +58,7 @@ export function TreeVolumeEditor({ focusedClassCm }: { focusedClassCm?: number }
         }));
         allowLeaving();
         navigation.goBack();
-        toast.showSuccess('Per-tree volumes saved');
+        toast.showSuccess('Tree volumes saved');
       } catch (error) {
         toast.showError('Could not save the volumes.', error);
       }

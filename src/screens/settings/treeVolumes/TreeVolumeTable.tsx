@@ -30,7 +30,7 @@ export function TreeVolumeTable(): ReactElement {
       {classesCm.length === 0 ? (
         <EmptyState
           icon={{ material: 'pine-tree' }}
-          title="No per-tree volumes yet"
+          title="No tree volumes yet"
           message="You can already count trees. Their volume appears when the owner fills in this table."
         />
       ) : (

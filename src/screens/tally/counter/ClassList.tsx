@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 
 import { COLORS, RADIUS, SHADOWS } from '@/constants/theme';
 import type { Tally } from '@/domain/records';
@@ -13,6 +13,7 @@ import type { CounterStatus } from './counterStatus';
 
 /** Where the list of an empty tally starts. Smaller classes are a scroll away. */
 const DEFAULT_FIRST_DIAMETER_CM = 20;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 interface ClassListProps extends ClassRowHandlers {
   tally: Tally;
@@ -33,14 +34,21 @@ function getInitialClass(tally: Tally): number {
 export function ClassList({ tally, species, status, ...handlers }: ClassListProps): ReactElement {
   const { volumePerTreeByClass } = useConversionFactors();
   const listRef = useRef<FlatList<number>>(null);
+  const visibleClassesCm = useRef<number[]>([]);
   const classesCm = useMemo(() => listDiameterClasses(tally.classStepCm), [tally.classStepCm]);
   const [initialIndex] = useState(() => Math.max(0, classesCm.indexOf(getInitialClass(tally))));
   const changedClassCm =
     status?.row && isSameSpecies(status.row.species, species) ? status.row.diameterClassCm : null;
 
+  const trackVisibleClasses = useCallback((info: { viewableItems: ViewToken<number>[] }) => {
+    visibleClassesCm.current = info.viewableItems.map(({ item }) => item);
+  }, []);
+
+  // Speech and Undo can change a row that is out of view. A row in view must stay under the thumb.
   useEffect(() => {
-    if (!status?.row || !status.shouldRevealRow) return;
-    listRef.current?.scrollToItem({ item: status.row.diameterClassCm, viewPosition: 0.5 });
+    const classCm = status?.row?.diameterClassCm;
+    if (classCm === undefined || visibleClassesCm.current.includes(classCm)) return;
+    listRef.current?.scrollToItem({ item: classCm, viewPosition: 0.5 });
   }, [status]);
 
   return (
@@ -51,6 +59,8 @@ export function ClassList({ tally, species, status, ...handlers }: ClassListProp
         keyExtractor={String}
         initialScrollIndex={initialIndex}
         windowSize={5}
+        onViewableItemsChanged={trackVisibleClasses}
+        viewabilityConfig={VIEWABILITY_CONFIG}
         getItemLayout={(_, index) => ({
           index,
           length: CLASS_ROW_HEIGHT,

@@ -48,7 +48,8 @@ export function CounterBar({ counter, microphone }: CounterBarProps): ReactEleme
             <AppText
               variant="rowTitle"
               color={status.isProblem ? TONES.amber.foreground : COLORS.text}
-              numberOfLines={2}
+              numberOfLines={status.row ? 1 : 2}
+              ellipsizeMode="middle"
             >
               {status.title}
             </AppText>

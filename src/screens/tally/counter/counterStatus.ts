@@ -11,8 +11,6 @@ export interface CounterStatus {
   isProblem?: boolean;
   /** The row that changed. */
   row?: RowKey;
-  /** The row may be off screen, because it was not changed by a tap on it. */
-  shouldRevealRow?: boolean;
 }
 
 export function formatRowName({ species, diameterClassCm }: RowKey): string {
@@ -34,6 +32,5 @@ export function createEditStatus(edit: RowEdit): CounterStatus {
 }
 
 export function createUndoStatus({ before: row }: RowEdit): CounterStatus {
-  const title = `${formatRowName(row)} undone`;
-  return { title, detail: formatRowCount(row), row, shouldRevealRow: true };
+  return { title: `${formatRowName(row)} undone`, detail: formatRowCount(row), row };
 }

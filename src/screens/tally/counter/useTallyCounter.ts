@@ -64,7 +64,7 @@ export function useTallyCounter(tally: Tally): TallyCounterState {
       if (newStatus.isProblem) void notificationAsync(NotificationFeedbackType.Error);
       else void impactAsync(ImpactFeedbackStyle.Medium);
       if (transcript === undefined) setStatus(newStatus);
-      else setStatus({ ...newStatus, detail: formatHeardText(transcript), shouldRevealRow: true });
+      else setStatus({ ...newStatus, detail: formatHeardText(transcript) });
     }
 
     function showSaveError(title: string, error: unknown): void {

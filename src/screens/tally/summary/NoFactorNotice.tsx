@@ -28,7 +28,7 @@ export function NoFactorNotice(props: NoFactorNoticeProps): ReactElement | null 
       message={isOwner ? cause : `${cause} Ask ${getMemberName(team.ownerId)} to add it.`}
       action={
         isOwner
-          ? { label: 'Set per-tree volumes', onPress: () => props.onOpenTreeVolumes(firstClassCm) }
+          ? { label: 'Set tree volumes', onPress: () => props.onOpenTreeVolumes(firstClassCm) }
           : undefined
       }
     />
