@@ -15,7 +15,11 @@ function createImportZone(importers, imported) {
 module.exports = defineConfig([
   expoConfig,
   { ignores: ['**/dist/', '**/.expo/', '.cache/', 'functions/lib/', 'android/', 'ios/'] },
-  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    // big.js, fast-check and jszip document the default imports that these rules report.
+    rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -1,4 +1,4 @@
-const { format } = require('node:util');
+const { format, TextDecoder } = require('node:util');
 
 const { configure } = require('@testing-library/react-native');
 
@@ -24,6 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// Under Node, @exodus/bytes expects a complete TextDecoder. Expo installs a UTF-8 one.
+globalThis.TextDecoder = TextDecoder;
 
 configure({ asyncUtilTimeout: 10_000 });
 

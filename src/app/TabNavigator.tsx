@@ -63,5 +63,11 @@ export function TabNavigator(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: SPACING.xs, borderTopWidth: 0, ...SHADOWS.bottomBar },
-  label: { marginHorizontal: -SPACING.xs, fontSize: 12, lineHeight: 16, fontWeight: '700' },
+  label: {
+    marginHorizontal: -SPACING.xs,
+    fontFamily: 'System',
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '700',
+  },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { COLORS, RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '@/constants/theme';
 
@@ -16,6 +16,7 @@ interface ChipProps {
   hasMenu?: boolean;
   accessibilityLabel?: string;
   minHeight?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -26,6 +27,7 @@ export function Chip({
   hasMenu = false,
   accessibilityLabel = label,
   minHeight = TOUCH_TARGET.standard,
+  style,
 }: ChipProps): ReactElement {
   const color = isSelected ? COLORS.onPrimary : COLORS.text;
   return (
@@ -33,7 +35,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, { minHeight }, isSelected && styles.selected]}
+      style={[styles.chip, { minHeight }, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText variant="bodyStrong" color={color} numberOfLines={1} style={styles.label}>

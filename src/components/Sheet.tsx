@@ -4,10 +4,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '@/constants/theme';
-import { useFeedbackStore } from '@/hooks/useFeedback';
+import { useModalBackHandler } from '@/hooks/useFeedback';
 
 import { FeedbackHost } from './feedback/FeedbackHost';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { VoiceBanner } from './voice/VoiceBanner';
 
 /**
  * A modal bottom sheet. Its content is unmounted while it is hidden.
@@ -21,13 +22,8 @@ export function Sheet({
   ...panelProps
 }: SheetPanelProps & { isVisible: boolean }): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const feedback = useFeedbackStore();
+  const handleBackButton = useModalBackHandler(panelProps.onClose);
   if (!isVisible) return null;
-
-  function handleBackButton(): void {
-    if (feedback.state.getState().dialog) feedback.answerDialog(false);
-    else panelProps.onClose();
-  }
 
   return (
     <Modal
@@ -52,6 +48,7 @@ export function Sheet({
           style={[{ paddingBottom: insets.bottom + SPACING.lg }, style]}
         />
       </KeyboardAvoidingView>
+      <VoiceBanner />
       <FeedbackHost />
     </Modal>
   );

@@ -38,3 +38,9 @@ export function useToast(): ToastActions {
 export function useConfirm(): FeedbackStore['requestConfirmation'] {
   return useFeedbackStore().requestConfirmation;
 }
+
+/** Returns a `Modal`'s `onRequestClose`: Android's back button cancels an open dialog first. */
+export function useModalBackHandler(onClose: () => void): () => void {
+  const { state, answerDialog } = useFeedbackStore();
+  return () => (state.getState().dialog ? answerDialog(false) : onClose());
+}

@@ -33,10 +33,7 @@ export function StackFacts({
         value={joinLabels(stack.materialType, stack.qualityClass) || '—'}
       />
       {isStacked && (
-        <DetailRow
-          label="Length × width × height"
-          value={`${lengthM} × ${widthM} × ${heightM} m`}
-        />
+        <DetailRow label="Dimensions" value={`${lengthM} × ${widthM} × ${heightM} m`} />
       )}
       {isStacked && <DetailRow label="Factor" value={`${m3PerSter} m³ per ster`} />}
     </RowCard>

@@ -4,12 +4,12 @@ import { Card } from '@/components/Card';
 import { PickerSheet } from '@/components/PickerSheet';
 import { SelectField } from '@/components/SelectField';
 import { VoiceButton } from '@/components/voice/VoiceButton';
+import { SpokenField } from '@/components/SpokenField';
 import { MATERIAL_TYPES, QUALITY_CLASSES, SPECIES } from '@/constants/pickLists';
 import { LIMITS } from '@/domain/limits';
 import { listDistinctValues, sortNaturally } from '@/domain/text';
 import { useRecords } from '@/hooks/useRecords';
 
-import { SpokenField } from './SpokenField';
 import type { StackForm } from './useStackForm';
 
 const PICK_LISTS = {

@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-nat
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { SpokenField } from '@/components/SpokenField';
 import { SPACING } from '@/constants/theme';
 
-import { SpokenField } from './SpokenField';
 import { StackDiagram, type StackDimension } from './StackDiagram';
 import type { StackForm } from './useStackForm';
 

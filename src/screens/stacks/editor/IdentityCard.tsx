@@ -9,12 +9,12 @@ import { getFieldProps } from '@/components/getFieldProps';
 import { PRODUCT_ICONS } from '@/components/productIcons';
 import { SelectField } from '@/components/SelectField';
 import { VoiceButton } from '@/components/voice/VoiceButton';
+import { SpokenField } from '@/components/SpokenField';
 import { PRODUCT_LABELS } from '@/constants/products';
 import { SPACING } from '@/constants/theme';
 import { PRODUCT_TYPES } from '@/domain/records';
 import { useCompartments } from '@/hooks/useCompartments';
 
-import { SpokenField } from './SpokenField';
 import type { StackForm } from './useStackForm';
 
 export function IdentityCard({ form }: { form: StackForm }): ReactElement {
@@ -65,6 +65,7 @@ export function IdentityCard({ form }: { form: StackForm }): ReactElement {
               icon={PRODUCT_ICONS[productType]}
               isSelected={productType === form.values.productType}
               onPress={() => form.setFieldValue('productType', productType)}
+              style={styles.chip}
             />
           ))}
           <VoiceButton
@@ -87,6 +88,7 @@ export function IdentityCard({ form }: { form: StackForm }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1 },
+  chip: { flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm },
   product: { gap: 6 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { LIMITS } from '@/domain/limits';
 import { buildLogStack } from '@dev/testing/recordBuilders';
-import { renderTeam } from '@dev/testing/renderApp';
+import { renderTeam, runAndSettle } from '@dev/testing/renderApp';
 import { chooseOption, enterText, pressControl } from '@dev/testing/userActions';
 
 async function startLogStack() {
@@ -57,7 +57,7 @@ test('corrects an added piece', async () => {
   await startLogStack();
   await addPiece('30');
   await pressControl(/^Edit piece 1,/);
-  await enterText('Mid-diameter', '20');
+  await runAndSettle(() => fireEvent.changeText(screen.getByDisplayValue('30'), '20'));
   await pressControl('Update piece');
 
   expect(screen.getByText('4 m × 20 cm')).toBeOnTheScreen();

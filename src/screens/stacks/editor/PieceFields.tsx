@@ -2,11 +2,11 @@ import { useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import type { BoundForm } from '@/components/getFieldProps';
+import { SpokenField } from '@/components/SpokenField';
 import { SPACING } from '@/constants/theme';
 import type { PieceValues } from '@/domain/stacks/stackFormValues';
 
 import { LogDiagram } from './LogDiagram';
-import { SpokenField } from './SpokenField';
 
 interface PieceFieldsProps {
   form: BoundForm<PieceValues>;

@@ -1,4 +1,5 @@
 import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { TeamScreenProps } from '@/app/routes';
@@ -21,7 +22,7 @@ import { DimensionsCard } from './DimensionsCard';
 import { IdentityCard } from './IdentityCard';
 import { LogPiecesCard } from './LogPiecesCard';
 import { useStackDraft } from './useStackDraft';
-import { useStackForm } from './useStackForm';
+import { useStackForm, type StackForm } from './useStackForm';
 import { VolumePreview } from './VolumePreview';
 
 export function StackEditorScreen({
@@ -41,12 +42,24 @@ export function StackEditorScreen({
   const allowLeaving = useUnsavedChangesPrompt(form.dirty, discardDraft);
   const confirm = useConfirm();
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const dimensionsTop = useRef(0);
   const { values } = form;
 
+  function scrollToError({
+    number,
+    compartmentCode,
+    note,
+    ...dimensionErrors
+  }: StackForm['errors']): void {
+    if (number || compartmentCode) scrollView.current?.scrollTo({ y: 0 });
+    else if (Object.keys(dimensionErrors).length > 0)
+      scrollView.current?.scrollTo({ y: dimensionsTop.current });
+    else if (note) scrollView.current?.scrollToEnd();
+  }
+
   async function saveAndRun(onSaved: () => void): Promise<void> {
-    const isSaved = await saveStack();
+    if (!(await saveStack())) return scrollToError(await form.validateForm());
     scrollView.current?.scrollTo({ y: 0 });
-    if (!isSaved) return;
     discardDraft();
     onSaved();
   }
@@ -117,11 +130,17 @@ export function StackEditorScreen({
           />
         )}
         <IdentityCard form={form} />
-        {values.productType === 'log' ? (
-          <LogPiecesCard form={form} />
-        ) : (
-          <DimensionsCard form={form} />
-        )}
+        <View
+          onLayout={({ nativeEvent }) => {
+            dimensionsTop.current = nativeEvent.layout.y;
+          }}
+        >
+          {values.productType === 'log' ? (
+            <LogPiecesCard form={form} />
+          ) : (
+            <DimensionsCard form={form} />
+          )}
+        </View>
         <PositionField
           // A new key ends a capture that is still improving when "Save and next" is pressed.
           key={form.initialValues.number}

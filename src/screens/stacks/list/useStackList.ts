@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { LocalRecord } from '@/domain/records';
 import {
@@ -24,13 +24,12 @@ export function useStackList(filter: StackFilter, order: StackOrder): StackList 
   const stacks = useRecords('stacks');
   const compartments = useCompartments();
   const assignments = useStackAssignments();
-  const deferredFilter = useDeferredValue(filter);
   const sortStacks = useMemo(() => createStackSorter<LocalRecord<'stacks'>>(order), [order]);
   const sortedStacks = useMemo(() => sortStacks(stacks), [sortStacks, stacks]);
 
   const matches = useMemo(
-    () => filterStacks(sortedStacks, deferredFilter, { compartments, assignments }),
-    [sortedStacks, deferredFilter, compartments, assignments],
+    () => filterStacks(sortedStacks, filter, { compartments, assignments }),
+    [sortedStacks, filter, compartments, assignments],
   );
   const matchTotals = useMemo(() => calculateVolumeTotals(matches), [matches]);
   const stockTotals = useMemo(() => {
