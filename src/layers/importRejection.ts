@@ -31,6 +31,10 @@ const REJECTIONS = {
     'sizeLimitExceeded',
     `This file links through more than ${IMPORT_LIMITS.maxLinkDepth} files in a row. Export its shapes as one file.`,
   ],
+  empty: [
+    'invalidFormat',
+    'This file is empty. Download it again, or ask the sender for a new copy.',
+  ],
   damaged: [
     'invalidFormat',
     'This file is damaged or incomplete. Download it again, or ask the sender for a new copy.',

@@ -4,6 +4,8 @@ const SLICE_DURATION_MS = 12;
 export type Task<Result = void> = Generator<void, Result, void>;
 
 export interface TimeSlicer {
+  /** Lets the UI run now. */
+  startNextSlice(): Promise<void>;
   /** Lets the UI run if the current slice has used its time. */
   yieldIfDue(): Promise<void>;
   runTask<Result>(task: Task<Result>): Promise<Result>;
@@ -21,6 +23,7 @@ export function createTimeSlicer(onResume?: () => void): TimeSlicer {
   }
 
   return {
+    startNextSlice,
     async yieldIfDue() {
       if (Date.now() >= deadline) await startNextSlice();
     },

@@ -181,6 +181,16 @@ describe("a file with an existing layer's name", () => {
     expect((await device.restartApp()).layers).toEqual([original]);
   });
 
+  test('is added if the layer to replace is removed meanwhile', async () => {
+    advanceTimeOnEachReading();
+    onImportState(isHalfway, () => device.getState().removeLayer(original.id));
+
+    await importAgain('replace', LARGE_BODY);
+
+    expect(device.getState().importState.status).toBe('imported');
+    expect(device.listLayerNames()).toEqual(['PLAN']);
+  });
+
   test('is not imported if the question is cancelled', async () => {
     await importAgain('cancel');
 

@@ -57,10 +57,9 @@ export function createImportActions(options: ImportActionOptions): LayerImportAc
     return choice === 'replace' ? layer.id : null;
   }
 
-  /** Adds `storedLayer` on top, or in the position of the layer that it replaces. */
-  async function insertLayer(storedLayer: StoredLayer, replacedId: string | null): Promise<void> {
+  /** Adds `storedLayer` on top, or in the position of `replaced`. */
+  async function insertLayer(storedLayer: StoredLayer, replaced: Layer | undefined): Promise<void> {
     const { layers } = store.getState();
-    const replaced = layers.find(({ id }) => id === replacedId);
     if (replaced) {
       const layer = { ...storedLayer, settings: transferSettings(replaced, storedLayer) };
       return commitLayers(layers.map((other) => (other === replaced ? layer : other)));
@@ -85,14 +84,16 @@ export function createImportActions(options: ImportActionOptions): LayerImportAc
     const layerId = services.generateId();
     const importedAt = services.clock.now();
     const storedLayer = await repository.addLayer({ layerId, importedAt, file, onProgress });
+    // The user may have changed or removed that layer during the import.
+    const replaced = store.getState().layers.find(({ id }) => id === replacedId);
     try {
       assertNotCancelled();
-      await insertLayer(storedLayer, replacedId);
+      await insertLayer(storedLayer, replaced);
     } catch (error) {
       await repository.removeLayer(layerId);
       throw error;
     }
-    if (replacedId !== null) await repository.removeLayer(replacedId);
+    if (replaced) await repository.removeLayer(replaced.id);
     return layerId;
   }
 

@@ -78,7 +78,7 @@ test('unclosed line breaks in a description do not count as nesting', async () =
 });
 
 test.each([
-  ['an empty file', '', 'notKml'],
+  ['an empty file', '', 'empty'],
   ['GeoJSON', '{"type":"FeatureCollection","features":[]}', 'notKml'],
   ['GPX', '<?xml version="1.0"?><gpx><wpt lat="40" lon="32"/></gpx>', 'gpxFile'],
   ['a sign-in page', '<!DOCTYPE html><HTML><body>Sign in</body></HTML>', 'webPage'],

@@ -38,6 +38,7 @@ export async function importLayer(options: ImportOptions): Promise<LayerContent>
   try {
     // Some Android document providers report a size only once the file is open.
     assertFileSize(reader.size);
+    if (reader.size === 0) throw new ImportRejection('empty');
     const features = await FeatureWriter.open(async (fileName) => {
       const writer = await files.createWriter(`${outputDirectory}/${fileName}`);
       writers.push(writer);

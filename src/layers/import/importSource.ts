@@ -39,7 +39,11 @@ async function importArchive(
   folder: FolderNode,
   linkDepth: number,
 ): Promise<void> {
+  // jszip passes over every byte in one block as it opens an archive, so that block gets a slice
+  // of its own, and the UI shows the progress first.
+  await context.slicer.startNextSlice();
   const { mainFile, layerFiles } = await openKmzArchive(bytes, context.meter);
+  await context.slicer.yieldIfDue();
   for (const file of layerFiles) context.unreadFiles.add(file);
   await importEntry(context, mainFile, folder, linkDepth);
 }

@@ -102,3 +102,9 @@ test('everything that the map cannot draw is reported', async () => {
     Tour: 1,
   });
 });
+
+test('a LinearRing outside a polygon is a closed line', async () => {
+  const { geometries } = await importFeature(buildRing('32,40 33,40 33,41'));
+
+  expect(geometries[0].coordinates[0].join(' ')).toBe('32,40 33,40 33,41 32,40');
+});

@@ -11,7 +11,7 @@ import { findChild, type XmlElement } from './xmlElement';
 const SLICE_POSITION_COUNT = 1024;
 /** Values this far from the origin are metres or feet, not misplaced degrees. */
 const MIN_PROJECTED_MAGNITUDE = 1000;
-const MIN_POSITION_COUNTS = { point: 1, line: 2, ring: 4 } as const;
+const MIN_POSITION_COUNTS = { point: 1, line: 2, closedLine: 2, ring: 4 } as const;
 /** Children of a placemark that never hold its geometry. */
 const NON_GEOMETRY_ELEMENTS = new Set(['ExtendedData', 'Style', 'StyleMap', 'Region', 'LookAt']);
 
@@ -61,8 +61,14 @@ function* addParts(geometry: PlacemarkGeometry, parent: XmlElement): Task {
         addPath(geometry, geometry.points, yield* readPath(getCoordinateText(element), 'point'));
         break;
       case 'LineString':
-      case 'LinearRing':
         addPath(geometry, geometry.lines, yield* readPath(getCoordinateText(element), 'line'));
+        break;
+      case 'LinearRing':
+        addPath(
+          geometry,
+          geometry.lines,
+          yield* readPath(getCoordinateText(element), 'closedLine'),
+        );
         break;
       case 'Track':
         addPath(geometry, geometry.lines, yield* readPath(element.text, 'line'));
@@ -139,7 +145,7 @@ function* readPath(text: string, kind: keyof typeof MIN_POSITION_COUNTS): Task<P
   if (positions === null) return 'unreadableCoordinates';
   if (positions.length === 0) return null;
   if (kind === 'point') positions.length = 1;
-  if (kind === 'ring') closeRing(positions);
+  if (kind === 'ring' || kind === 'closedLine') closeRing(positions);
 
   const path: MeasuredPath = { positions, bounds: createEmptyBounds(), lengthM: 0, areaM2: 0 };
   for (let start = 0; start < positions.length; start += SLICE_POSITION_COUNT) {
@@ -156,6 +162,7 @@ function* readPath(text: string, kind: keyof typeof MIN_POSITION_COUNTS): Task<P
 }
 
 function closeRing(positions: LngLat[]): void {
+  if (positions.length < 3) return;
   const first = positions[0]!;
   const last = positions[positions.length - 1]!;
   if (first[0] !== last[0] || first[1] !== last[1]) positions.push(first);

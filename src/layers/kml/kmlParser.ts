@@ -144,8 +144,9 @@ export class KmlParser {
   }
 
   private addText(text: string): void {
-    if (this.isAtContainerLevel()) return;
-    if (this.isInCdata) this.getCurrentElement()!.text += text;
+    // Text between features is not kept.
+    if (this.isAtContainerLevel()) this.bufferedCharacterCount = 0;
+    else if (this.isInCdata) this.getCurrentElement()!.text += text;
     else this.undecodedText += text;
   }
 

@@ -109,3 +109,10 @@ test('a very long description is cut and reported', async () => {
 
   expect([description.length, noticeCounts]).toEqual([20_000, { longDescription: 1 }]);
 });
+
+test.each(['<b>112</b>', '<![CDATA[<b>112</b>]]>', '\n  112\n'])(
+  'the name %j reads 112',
+  async (name) => {
+    expect((await importTestDocument(buildPlacemark(name))).features[0].name).toBe('112');
+  },
+);

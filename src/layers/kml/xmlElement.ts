@@ -19,7 +19,13 @@ export function findChild(parent: XmlElement | undefined, name: string): XmlElem
 
 /** Returns the trimmed text of the first child called `name`, or an empty string. */
 export function getChildText(parent: XmlElement | undefined, name: string): string {
-  return findChild(parent, name)?.text.trim() ?? '';
+  const child = findChild(parent, name);
+  return child === undefined ? '' : getText(child);
+}
+
+/** Falls back to the descendants' text, for markup such as `<name><b>112</b></name>`. */
+function getText(element: XmlElement): string {
+  return element.text.trim() || element.children.map(getText).join(' ');
 }
 
 /** Returns `NaN` if the child is missing or not a number. Accepts a decimal comma. */
