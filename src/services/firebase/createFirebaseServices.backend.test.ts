@@ -24,6 +24,9 @@ const HOST = '127.0.0.1';
 const STACKS = { teamId: 'team', collection: 'stacks' };
 const REMOTE_PATH = 'team/user/photo.jpg';
 
+// After a failed request, the Auth SDK leaves a 30 s timer that would keep Jest from exiting.
+jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+
 const handleRequest = jest.fn();
 const server = createServer(handleRequest);
 let user;
