@@ -1,3 +1,5 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { mkdir, open, readFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -9,6 +11,14 @@ import type { Launcher, ManagedProcess } from './launcher';
 import { FIREBASE_CLI_PORTS } from './serverPorts';
 import { START_TIMEOUT_S, waitUntilReady } from './waitUntilReady';
 
+const PROJECT_ARGUMENT = `--project=${EMULATOR_PROJECT_ID}`;
+const CLI_ENVIRONMENT = {
+  // The CLI finds running emulators through a file in TMPDIR, so each set needs its own.
+  TMPDIR: path.join(tmpdir(), `sterwood-${FIREBASE_CLI_PORTS.hub}`),
+  FUNCTIONS_DISCOVERY_TIMEOUT: String(START_TIMEOUT_S),
+  METADATA_SERVER_DETECTION: 'none',
+  NO_UPDATE_NOTIFIER: '1',
+};
 const READY_MESSAGE = 'All emulators ready';
 const FUNCTIONS_FAILURE_MESSAGE = 'Failed to load function definition';
 
@@ -25,40 +35,37 @@ async function buildFunctions(launcher: Launcher): Promise<void> {
   if ((await build.waitForExit()) !== 0) throw new Error('Building the Cloud Functions failed.');
 }
 
+function exportData(workingDirectory: string, dataDirectory: string): void {
+  const { status, stdout } = spawnSync(
+    'firebase',
+    ['emulators:export', dataDirectory, '--force', PROJECT_ARGUMENT],
+    {
+      cwd: workingDirectory,
+      env: { ...process.env, ...CLI_ENVIRONMENT },
+    },
+  );
+  if (status !== 0) console.error(`${stdout}\nThe emulators' data of this run was not saved.`);
+}
+
 /** Resolves when the Auth, Firestore and Functions emulators accept requests. */
 export async function startEmulators(
   launcher: Launcher,
   { host, workingDirectory, dataDirectory }: EmulatorOptions,
 ): Promise<ManagedProcess> {
   console.log('Starting the Firebase emulators, which can take a minute...');
-  // The CLI finds running emulators through a file in TMPDIR, so each set needs its own.
-  const temporaryDirectory = path.join(tmpdir(), `sterwood-${FIREBASE_CLI_PORTS.hub}`);
-  await mkdir(temporaryDirectory, { recursive: true });
+  await mkdir(CLI_ENVIRONMENT.TMPDIR, { recursive: true });
   await mkdir(workingDirectory, { recursive: true });
   await writeFirebaseConfig(workingDirectory, host);
   await buildFunctions(launcher);
 
   const logPath = path.join(workingDirectory, 'emulators.log');
   const logFile = await open(logPath, 'w');
-  const dataArguments = dataDirectory ? ['--import', dataDirectory, '--export-on-exit'] : [];
+  const importArguments =
+    dataDirectory && existsSync(dataDirectory) ? ['--import', dataDirectory] : [];
   const emulators = launcher.startProcess(
     'firebase',
-    [
-      'emulators:start',
-      '--only=auth,firestore,functions',
-      `--project=${EMULATOR_PROJECT_ID}`,
-      ...dataArguments,
-    ],
-    {
-      cwd: workingDirectory,
-      stdio: ['ignore', logFile.fd, logFile.fd],
-      env: {
-        TMPDIR: temporaryDirectory,
-        FUNCTIONS_DISCOVERY_TIMEOUT: String(START_TIMEOUT_S),
-        METADATA_SERVER_DETECTION: 'none',
-        NO_UPDATE_NOTIFIER: '1',
-      },
-    },
+    ['emulators:start', '--only=auth,firestore,functions', PROJECT_ARGUMENT, ...importArguments],
+    { cwd: workingDirectory, stdio: ['ignore', logFile.fd, logFile.fd], env: CLI_ENVIRONMENT },
   );
   await logFile.close();
 
@@ -70,5 +77,7 @@ export async function startEmulators(
   if (!isReady || log.includes(FUNCTIONS_FAILURE_MESSAGE)) {
     throw new Error(`${log}\nThe Firebase emulators did not start. Their output is above.`);
   }
+  // With `--export-on-exit`, an interrupted start could replace the saved data with part of it.
+  if (dataDirectory) launcher.runBeforeStop(() => exportData(workingDirectory, dataDirectory));
   return emulators;
 }

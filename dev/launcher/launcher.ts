@@ -21,6 +21,8 @@ export interface Launcher {
     args: string[],
     options?: Pick<SpawnOptions, 'cwd' | 'stdio'> & { env?: Record<string, string> },
   ): ManagedProcess;
+  /** Registers `action` to run when the launcher stops, before any process is stopped. */
+  runBeforeStop(action: () => void): void;
 }
 
 /**
@@ -29,12 +31,12 @@ export interface Launcher {
  */
 export async function runLauncher(task: (launcher: Launcher) => Promise<number>): Promise<never> {
   const stopFunctions: (() => Promise<void>)[] = [];
+  const beforeStopActions: (() => void)[] = [];
   let isStopping = false;
 
   const startProcess: Launcher['startProcess'] = (command, args, options) => {
     if (isStopping) throw new Error(`Cannot start ${command}: the launcher is stopping.`);
-    // A separate process group does not receive the terminal's Ctrl-C. The Firebase CLI skips its
-    // export if it is interrupted twice.
+    // A separate process group does not receive the terminal's Ctrl-C, so it stops only when told.
     const child = spawn(command, args, {
       cwd: PROJECT_DIRECTORY,
       stdio: ['ignore', 'inherit', 'inherit'],
@@ -55,12 +57,17 @@ export async function runLauncher(task: (launcher: Launcher) => Promise<number>)
     return { isRunning, waitForExit: () => exitStatus };
   };
 
+  const launcher: Launcher = {
+    startProcess,
+    runBeforeStop: (action) => beforeStopActions.push(action),
+  };
+
   const interruption = new Promise<number>((resolve) => {
     for (const signal of STOP_SIGNALS) {
       process.on(signal, () => resolve(SIGNAL_STATUS_BASE + constants.signals[signal]));
     }
   });
-  const launcherStatus = await Promise.race([task({ startProcess }), interruption]).catch(
+  const launcherStatus = await Promise.race([task(launcher), interruption]).catch(
     (error: Error) => {
       console.error(`\n${error.message}`);
       return 1;
@@ -69,6 +76,7 @@ export async function runLauncher(task: (launcher: Launcher) => Promise<number>)
 
   isStopping = true;
   if (stopFunctions.length > 0) console.log('\nStopping the servers...');
+  beforeStopActions.forEach((action) => action());
   await Promise.all(stopFunctions.map((stopProcess) => stopProcess()));
   process.exit(launcherStatus);
 }
