@@ -10,10 +10,10 @@ const TAB_SETTLE_MS = 50;
 /** Presses the visible control with the accessibility label or text `name`. */
 export async function pressControl(name: string | RegExp): Promise<void> {
   const control = await screen.findByRole(/^(button|tab|radio|switch|checkbox|link)$/, { name });
+  const isTab = TAB_NAMES.includes(control.props.accessibilityLabel);
   // The handler's promise is not awaited, because it may wait for a dialog's answer.
   await runAndSettle(() => void fireEvent.press(control));
-  if (TAB_NAMES.includes(control.props.accessibilityLabel))
-    await act(() => setTimeout(TAB_SETTLE_MS));
+  if (isTab) await act(() => setTimeout(TAB_SETTLE_MS));
 }
 
 /** Replaces the text of the visible field labelled `label`. */
