@@ -90,3 +90,14 @@ test('letters that straddle the chunks of a large archive stay intact', async ()
 
   expect(listNames(await importEntries({ 'doc.kml': kml }))).toEqual(names);
 });
+
+test('a chain of more than 20 links is rejected', async () => {
+  const entries = Array.from({ length: 22 }, (_, index) => [
+    `${index}.kml`,
+    buildKml(buildLink('Next', `${index + 1}.kml`)),
+  ]);
+
+  await expect(importEntries(Object.fromEntries(entries))).rejects.toMatchObject({
+    reason: 'linkedTooDeeply',
+  });
+});

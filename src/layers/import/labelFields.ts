@@ -54,6 +54,7 @@ export class LabelFields {
 
   /** QGIS exports often have no names, and ArcGIS exports often repeat one name throughout. */
   chooseDefaultKey(featureCount: number): string | null {
+    if (featureCount === 0) return null;
     const isIdentifying = ({ valueCount, distinctValues }: FieldStatistics): boolean =>
       valueCount >= featureCount / 2 && distinctValues.size >= Math.min(featureCount, 2);
     if (isIdentifying(this.nameField)) return NAME_LABEL_KEY;
