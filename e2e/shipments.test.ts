@@ -4,6 +4,7 @@ import { createDemoRecords } from '@dev/demo/records/createDemoRecords';
 
 import { findText, openApp } from './support/app';
 import { createTestTeam } from './support/testTeams';
+import { pressButton } from './support/userActions';
 
 function createRecordsWithoutShipments(context) {
   return { ...createDemoRecords(context), shipments: [] };
@@ -11,13 +12,13 @@ function createRecordsWithoutShipments(context) {
 
 async function shipTeammateStack(page) {
   await page.getByRole('tab', { name: /Shipments/ }).click();
-  await page.getByRole('button', { name: 'New shipment' }).click();
+  await pressButton(page, 'New shipment');
   await page.getByLabel('Vehicle plate').fill('06 ABC 123');
   await page.getByLabel('Destination', { exact: true }).fill('Işıklar mill');
-  await page.getByRole('button', { name: 'Choose stacks' }).click();
+  await pressButton(page, 'Choose stacks');
   await page.getByRole('checkbox', { name: /Stack A-4,/ }).click();
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: 'Save shipment' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
   await findText(page, '1 stack on this load').waitFor();
 }
 
@@ -33,7 +34,7 @@ test("a member ships the owner's stack, and the owner exports it offline", async
   await findText(page, '1 row').waitFor();
   await page.context().setOffline(true);
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share Excel' }).click();
+  await pressButton(page, 'Share Excel');
 
   const rows = await readXlsxFile(await (await download).path());
   expect(rows).toContainEqual(expect.arrayContaining(['06 ABC 123', 'Işıklar mill', 'A-4']));
@@ -44,7 +45,7 @@ test('the load list is handed to the print dialog', async () => {
   const page = await openApp({ account: member });
   await shipTeammateStack(page);
 
-  await page.getByRole('button', { name: 'Share load list' }).click();
+  await pressButton(page, 'Share load list');
 
   const printedText = await page.frameLocator('#print-frame').locator('section').textContent();
   expect(printedText).toMatch(/Load list.*06 ABC 123.*A-4/s);

@@ -5,6 +5,7 @@ import { createDemoRecords } from '@dev/demo/records/createDemoRecords';
 import { findText, openApp } from '../support/app';
 import { captureScreenshot } from '../support/screenshots';
 import { createTestTeam } from '../support/testTeams';
+import { pressButton } from '../support/userActions';
 
 async function openReports(account) {
   const page = await openApp({ account });
@@ -43,13 +44,13 @@ test('reports and filters', async () => {
   await page.getByRole('radio', { name: 'Shipments' }).click();
   await captureScreenshot(page, 'reports-shipments');
 
-  await page.getByRole('button', { name: /^Period/ }).click();
+  await pressButton(page, /^Period/);
   await captureScreenshot(page, 'reports-periods');
-  await page.getByRole('button', { name: 'Custom dates' }).click();
+  await pressButton(page, 'Custom dates');
   await captureScreenshot(page, 'reports-custom-dates');
-  await page.getByRole('button', { name: /^To:/ }).click();
+  await pressButton(page, /^To:/);
   await page.getByLabel('Date picker').fill('2020-01-31');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
   await findText(page, 'Clear filters').waitFor();
   await captureScreenshot(page, 'reports-no-match');
 });
@@ -63,7 +64,7 @@ test('progress and failure', async () => {
         window.failPrinting = () => reject(new Error('There is not enough free space.'));
       });
   });
-  await page.getByRole('button', { name: 'Share PDF' }).click();
+  await pressButton(page, 'Share PDF');
   await findText(page, 'Printing the pages…').waitFor();
   await captureScreenshot(page, 'reports-progress');
   await page.evaluate(() => window.failPrinting());
@@ -78,7 +79,7 @@ test('empty and oversized reports', async () => {
   await page.getByRole('radio', { name: 'Shipments' }).click();
   await findText(page, 'Volume by destination').waitFor();
   await captureScreenshot(page, 'reports-large');
-  await page.getByRole('button', { name: 'Share PDF' }).click();
+  await pressButton(page, 'Share PDF');
   await findText(page, 'Too long for a PDF').waitFor();
   await captureScreenshot(page, 'reports-pdf-limit');
 });

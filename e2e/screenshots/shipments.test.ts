@@ -3,10 +3,7 @@ import { createDemoRecords } from '@dev/demo/records/createDemoRecords';
 import { findText, openApp } from '../support/app';
 import { captureScreenshot } from '../support/screenshots';
 import { createTestTeam } from '../support/testTeams';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).filter({ visible: true }).first().click();
-}
+import { pressButton } from '../support/userActions';
 
 async function openShipments(createRecords) {
   const { owner } = await createTestTeam(createRecords);
@@ -30,7 +27,10 @@ test('list and details', async () => {
   await findText(page, 'Gerede sawmill').waitFor();
   await captureScreenshot(page, 'shipments-list');
 
-  await pressButton(page, /^14 DE 907/);
+  await page
+    .getByRole('button', { name: /^14 DE 907/ })
+    .first()
+    .click();
   await findText(page, 'Share load list').waitFor();
   await captureScreenshot(page, 'shipments-detail');
   await pressButton(page, 'Delete');
@@ -53,7 +53,7 @@ test('editor', async () => {
   await findText(page, 'Gerede sawmill').waitFor();
   await pressButton(page, 'New shipment');
   await captureScreenshot(page, 'shipments-editor-new');
-  await pressButton(page, 'Save shipment');
+  await pressButton(page, 'Save');
   await findText(page, 'Enter the plate').waitFor();
   await captureScreenshot(page, 'shipments-editor-errors');
 
@@ -87,7 +87,8 @@ test('conflict with long names', async () => {
   await pressButton(page, /^14 DEK/);
   await findText(page, '1 stack shipped twice').waitFor();
   await captureScreenshot(page, 'shipments-detail-conflict');
-  await findText(page, 'Not counted').scrollIntoViewIfNeeded();
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 400);
   await captureScreenshot(page, 'shipments-detail-conflict-line');
 });
 

@@ -20,7 +20,7 @@ test('acceptance check 11: a stack added to a shipment is shipped and cannot joi
   await pressControl(/^New shipment/);
   await enterText('Vehicle plate', '14 DE 907');
   await enterText('Destination', 'Gerede sawmill');
-  await pressControl('Save shipment');
+  await pressControl('Save');
 
   expect(await screen.findByText('Shipped')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add to shipment' })).toBeDisabled();

@@ -23,18 +23,15 @@ export function ReportPreviewCard({
 }: ReportPreviewCardProps): ReactElement {
   return (
     <Card
-      title={report.table.name}
+      title={preview.chartTitle}
       accessory={<Tag tone="green" label={formatCount(preview.rowCount, 'row')} />}
     >
-      <AppText variant="secondary">{description}</AppText>
+      <VolumeChart bars={preview.bars} />
       {report.notes.map((note) => (
         <Notice key={note} tone="amber" message={note} />
       ))}
       <Divider />
-      <AppText variant="label" role="heading">
-        {preview.chartTitle}
-      </AppText>
-      <VolumeChart bars={preview.bars} />
+      <AppText variant="secondary">{description}</AppText>
     </Card>
   );
 }

@@ -1,11 +1,13 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { EmptyState, LoadingState } from '@/components/EmptyState';
+import { HeaderFigure, HeaderWell } from '@/components/HeaderWell';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { TabHeader } from '@/components/TabHeader';
-import { VolumeWell } from '@/components/VolumeWell';
+import { Tag } from '@/components/Tag';
+import { formatVolume } from '@/domain/format';
 import { useReportExport } from '@/hooks/useReportExport';
 import { useReportSource } from '@/hooks/useReportSource';
 import { useServices } from '@/hooks/useServices';
@@ -13,6 +15,7 @@ import { useIsRestoring } from '@/hooks/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
 import { createReport, type ReportType } from '@/reports/createReport';
 import { createReportPreview } from '@/reports/reportPreview';
+import { useValueWhileFocused } from '@/screens/map/useValueWhileFocused';
 
 import { ExportBar } from './ExportBar';
 import { type FilterSelection, getSelectedRange, ReportFilters } from './ReportFilters';
@@ -27,14 +30,15 @@ const TYPE_OPTIONS = [
 ] as const;
 
 const DESCRIPTIONS: Record<ReportType, string> = {
-  stackList: 'Stacks in stock and shipped. Excel adds dimensions, coordinates and log pieces.',
-  volumeSummary: 'Volumes in stock and shipped, by species, product and class.',
-  shipments: 'Each shipment with its stacks, as they were when loaded.',
+  stackList:
+    'The report lists every stack, in stock or shipped. Excel adds dimensions, coordinates and log pieces.',
+  volumeSummary: 'The report sums all stacks, in stock or shipped, by species, product and class.',
+  shipments: 'The report lists each shipment with its stacks, as they were when loaded.',
 };
 
 export function ReportsScreen(): ReactElement {
   const { clock } = useServices();
-  const source = useReportSource();
+  const source = useValueWhileFocused(useReportSource());
   const isRestoring = useIsRestoring();
   const today = useToday();
   const { state: exportState, startExport, clearFailure } = useReportExport();
@@ -90,7 +94,16 @@ export function ReportsScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title="Reports">
-        <VolumeWell volumeM3={preview.volumeM3} volumeSter={preview.volumeSter} />
+        <HeaderWell>
+          <HeaderFigure
+            label={report.table.name}
+            value={formatVolume(preview.volumeM3)}
+            unit="m³"
+          />
+          {preview.volumeSter !== null && (
+            <Tag tone="green" label={`${formatVolume(preview.volumeSter)} ster`} />
+          )}
+        </HeaderWell>
       </TabHeader>
       <ScrollBody>
         <SyncNotice />

@@ -22,7 +22,7 @@ export function VolumeChart({ bars }: { bars: readonly ChartBar[] }): ReactEleme
           style={styles.entry}
         >
           <View style={styles.labelRow}>
-            <AppText numberOfLines={1} style={styles.label}>
+            <AppText numberOfLines={2} style={styles.label}>
               {label}
             </AppText>
             <Figure value={formatVolume(volumeM3)} unit="m³" />

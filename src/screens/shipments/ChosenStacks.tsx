@@ -1,13 +1,13 @@
 import { memo, type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { StackRow } from '@/components/StackRow';
 import { SPACING } from '@/constants/theme';
 
 import { OtherShipmentText } from './OtherShipmentText';
-import { StackPickerSheet } from './StackPickerSheet';
 import type { StackSelection } from './useShipmentForm';
 
 /** The form is not virtualized, so it opens with only the first lines of a long load. */
@@ -19,18 +19,19 @@ export const ChosenStacks = memo(function ChosenStacks({
 }: {
   selection: StackSelection;
 }): ReactElement {
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [visibleLineCount, setVisibleLineCount] = useState(COLLAPSED_LINE_COUNT);
   const { lines, stackIds, setStackIds, getOtherShipment } = selection;
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerVisible(true);
-  }
-
   return (
     <View style={styles.list}>
-      <Button variant="secondary" icon="add" label="Choose stacks" onPress={openPicker} />
+      <AppText variant="label" role="heading" style={styles.title}>
+        Stacks on this load
+      </AppText>
+      {lines.length === 0 && (
+        <AppText variant="secondary" style={styles.hint}>
+          None yet. Tap Choose stacks.
+        </AppText>
+      )}
       {lines.slice(0, visibleLineCount).map((line) => (
         <View key={line.stackId} style={styles.row}>
           <View style={styles.stack}>
@@ -52,17 +53,14 @@ export const ChosenStacks = memo(function ChosenStacks({
           onPress={() => setVisibleLineCount(Infinity)}
         />
       )}
-      <StackPickerSheet
-        selection={selection}
-        isVisible={isPickerVisible}
-        onClose={() => setIsPickerVisible(false)}
-      />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
+  title: { marginTop: SPACING.xs, marginLeft: SPACING.xs },
+  hint: { marginLeft: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   stack: { flex: 1 },
 });

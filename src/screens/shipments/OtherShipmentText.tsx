@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { TONES } from '@/constants/theme';
+import { formatCalendarDay } from '@/domain/calendarDays';
 import type { Shipment } from '@/domain/records';
-import { describeShipment } from '@/domain/shipments';
 
 /** Names the shipment that already has a stack. Renders nothing without one. */
 export function OtherShipmentText({
@@ -14,7 +14,7 @@ export function OtherShipmentText({
   if (!shipment) return null;
   return (
     <AppText variant="secondary" color={TONES.red.foreground} numberOfLines={3}>
-      Already on {describeShipment(shipment)}
+      Already on {shipment.plate}, {formatCalendarDay(shipment.date)}
     </AppText>
   );
 }

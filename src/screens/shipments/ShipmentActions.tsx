@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionTiles } from '@/components/ActionTiles';
 import { ExportStatus } from '@/components/reports/ExportStatus';
+import { SPACING } from '@/constants/theme';
 import { formatCount } from '@/domain/format';
 import { canDeleteRecord, canEditRecord } from '@/domain/permissions';
 import type { Shipment } from '@/domain/records';
@@ -38,7 +40,7 @@ export function ShipmentActions({ shipment }: { shipment: Shipment }): ReactElem
   }
 
   return (
-    <>
+    <View style={styles.actions}>
       <ActionTiles
         actions={[
           {
@@ -65,6 +67,8 @@ export function ShipmentActions({ shipment }: { shipment: Shipment }): ReactElem
         ]}
       />
       <ExportStatus state={exportState} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: SPACING.sm, marginBottom: SPACING.xs } });

@@ -74,6 +74,7 @@ export function ShipmentDetailScreen({
             <ReadOnlyNotice record={shipment} recordName="shipment" />
             <RowCard>
               <DetailRow label="Date" value={formatCalendarDay(shipment.date)} />
+              <DetailRow label="Vehicle plate" value={shipment.plate} />
               <DetailRow label="Destination" value={shipment.destination} />
               <DetailRow label="Recorded by" value={getMemberName(shipment.createdBy)} />
             </RowCard>

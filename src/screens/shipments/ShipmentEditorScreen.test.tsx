@@ -30,7 +30,7 @@ describe('a new shipment', () => {
     await enterText('Date picker', '2027-03-15');
     await fillForm();
 
-    await pressControl('Save shipment');
+    await pressControl('Save');
 
     expect(await screen.findByRole('heading', { name: '14 DE 907' })).toBeOnTheScreen();
     expect(screen.getByText('15 Mar 2027')).toBeOnTheScreen();
@@ -41,7 +41,7 @@ describe('a new shipment', () => {
     await openEditor();
     await enterText('Vehicle plate', '  ');
 
-    await pressControl('Save shipment');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter the plate')).toBeOnTheScreen();
     expect(screen.getByText('Enter the destination')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ describe('a new shipment', () => {
     await fillForm();
     services.storage.writeError = new Error('Disk full');
 
-    await pressControl('Save shipment');
+    await pressControl('Save');
 
     expect(await screen.findByText(/Could not save the shipment/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Destination')).toHaveDisplayValue('Gerede sawmill');
@@ -77,7 +77,7 @@ describe('a new shipment', () => {
     await runAndSettle(() => services.connectivity.setOnline(true));
     await screen.findByText(/^Already on/);
 
-    await pressControl('Save shipment');
+    await pressControl('Save');
 
     expect(screen.getByText(/A-1 is already on another shipment/)).toBeOnTheScreen();
   });
@@ -149,7 +149,7 @@ test('a stack that is removed from a shipment returns to stock', async () => {
   await pressControl('Edit');
 
   await pressControl('Remove B-2');
-  await pressControl('Save shipment');
+  await pressControl('Save');
 
   await pressControl('Back');
   await pressControl(/^Stacks/);

@@ -1,9 +1,9 @@
-import { type ReactElement, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { TeamScreenProps } from '@/app/routes';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DateField } from '@/components/DateField';
 import { FieldError } from '@/components/FieldFrame';
@@ -17,6 +17,7 @@ import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 import { ChosenStacks } from './ChosenStacks';
 import { RecentValueField } from './RecentValueField';
 import { SelectionTotals } from './SelectionTotals';
+import { StackPickerSheet } from './StackPickerSheet';
 import { useShipmentForm } from './useShipmentForm';
 
 export function ShipmentEditorScreen({
@@ -26,6 +27,7 @@ export function ShipmentEditorScreen({
   const { shipmentId, stackId } = route.params ?? {};
   const shipment = useRecord('shipments', shipmentId);
   const isDeleted = shipmentId !== undefined && !shipment;
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const destinationRef = useRef<TextInput>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { form, selection } = useShipmentForm({
@@ -39,6 +41,11 @@ export function ShipmentEditorScreen({
     allowLeaving();
     if (shipmentId ?? stackId) navigation.goBack();
     else navigation.replace('ShipmentDetail', { shipmentId: savedShipmentId });
+  }
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerVisible(true);
   }
 
   function submitForm(): void {
@@ -61,7 +68,10 @@ export function ShipmentEditorScreen({
           <>
             {stacksError !== undefined && <FieldError message={stacksError} />}
             <SelectionTotals {...selection.totals} />
-            <Button label="Save shipment" isBusy={form.isSubmitting} onPress={submitForm} />
+            <ButtonRow>
+              <Button variant="secondary" label="Choose stacks" onPress={openPicker} />
+              <Button label="Save" isBusy={form.isSubmitting} onPress={submitForm} />
+            </ButtonRow>
           </>
         }
       >
@@ -92,6 +102,11 @@ export function ShipmentEditorScreen({
         </Card>
         <ChosenStacks selection={selection} />
       </FormBody>
+      <StackPickerSheet
+        selection={selection}
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { AddButton } from '@/components/AddButton';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -41,17 +41,16 @@ export function ShipmentsScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [period, setPeriod] = useState<PeriodPreset | null>(null);
   const [isOwnOnly, setIsOwnOnly] = useState(false);
-  const deferredSearchText = useDeferredValue(searchText);
 
   const matches = useMemo(() => {
     const dayRange = period && getPresetRange(period, today);
     return sortNewestFirst(
-      searchShipments(shipments, deferredSearchText).filter(
+      searchShipments(shipments, searchText).filter(
         ({ date, createdBy }) =>
           isDayInRange(date, dayRange) && (!isOwnOnly || createdBy === user.id),
       ),
     );
-  }, [shipments, deferredSearchText, period, today, isOwnOnly, user.id]);
+  }, [shipments, searchText, period, today, isOwnOnly, user.id]);
   const totals = useMemo(
     () =>
       calculateVolumeTotals(matches.flatMap((shipment) => listCountedLines(shipment, assignments))),

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { StackRow } from '@/components/StackRow';
+import { Tag } from '@/components/Tag';
 import { Touchable } from '@/components/Touchable';
-import { COLORS, SPACING } from '@/constants/theme';
+import { COLORS, RADIUS } from '@/constants/theme';
 import { formatVolume } from '@/domain/format';
 import type { Shipment, Stack } from '@/domain/records';
 import { useCompartments } from '@/hooks/useCompartments';
@@ -26,31 +27,36 @@ export function StackPickerRow({
 }: StackPickerRowProps): ReactElement {
   const compartmentCode = useCompartments().getCode(stack.compartmentId);
   const isLocked = otherShipment !== undefined && !isChosen;
-  const checkboxIcon = isChosen ? 'checkbox' : 'square-outline';
+  const checkbox = isChosen ? (
+    <Icon name="checkbox" size={26} />
+  ) : (
+    <Icon name="square-outline" size={26} color={COLORS.textSecondary} />
+  );
   return (
     <Touchable
       role="checkbox"
       aria-label={`Stack ${stack.number}, compartment ${compartmentCode}, ${formatVolume(stack.volumeM3)} m³`}
       aria-checked={isChosen}
-      disabled={isLocked}
-      onPress={onToggle}
-      style={styles.row}
+      // Not `disabled`, which would dim the text that says where the stack is.
+      aria-disabled={isLocked}
+      onPress={isLocked ? undefined : onToggle}
     >
-      <Icon
-        name={isLocked ? 'lock-closed-outline' : checkboxIcon}
-        size={28}
-        color={isChosen ? COLORS.primary : COLORS.textSecondary}
-      />
-      <View style={styles.stack}>
-        <StackRow stack={stack}>
-          <OtherShipmentText shipment={otherShipment} />
-        </StackRow>
-      </View>
+      <StackRow
+        stack={stack}
+        badge={isLocked ? <Tag tone="neutral" icon="lock-closed" label="Shipped" /> : checkbox}
+      >
+        <OtherShipmentText shipment={otherShipment} />
+      </StackRow>
+      {isChosen && <View style={styles.outline} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  stack: { flex: 1 },
+  outline: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: 2,
+    borderRadius: RADIUS.card,
+    borderColor: COLORS.primary,
+  },
 });

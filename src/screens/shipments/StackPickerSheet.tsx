@@ -1,5 +1,6 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -11,6 +12,7 @@ import { CompartmentFilterChip, ProductFilterChip } from '@/components/StackFilt
 import { COLORS, SCREEN_MARGIN } from '@/constants/theme';
 import { formatNumber } from '@/domain/format';
 import { LIMITS } from '@/domain/limits';
+import { memoizeByIdentity } from '@/domain/memoize';
 import type { Stack } from '@/domain/records';
 import { STACK_LIMIT_MESSAGE } from '@/domain/shipmentForm';
 import {
@@ -23,10 +25,14 @@ import { useCompartments } from '@/hooks/useCompartments';
 import { useToast } from '@/hooks/useFeedback';
 import { useRecords } from '@/hooks/useRecords';
 import { useStackAssignments } from '@/hooks/useStackAssignments';
+import { useTeamSession } from '@/hooks/useTeamSession';
 
 import { SelectionTotals } from './SelectionTotals';
 import { StackPickerRow } from './StackPickerRow';
 import type { StackSelection } from './useShipmentForm';
+
+/** One sorter for each team session, so that only the first opening sorts every stack. */
+const getStackSorter = memoizeByIdentity(() => createStackSorter('number'));
 
 interface StackPickerProps {
   selection: StackSelection;
@@ -57,7 +63,7 @@ function useListedStacks(
   const stacks = useRecords('stacks');
   const compartments = useCompartments();
   const assignments = useStackAssignments();
-  const [sortStacks] = useState(() => createStackSorter('number'));
+  const sortStacks = getStackSorter(useTeamSession());
   return useMemo(() => {
     const matches = filterStacks(sortStacks(stacks), filter, { compartments, assignments });
     return filter.searchText.trim() === ''
@@ -69,8 +75,10 @@ function useListedStacks(
 function StackPicker({ selection, onClose }: StackPickerProps): ReactElement {
   const { stackIds, setStackIds, getOtherShipment } = selection;
   const toast = useToast();
+  // On a small phone, the keyboard leaves room for little but the search and its results.
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [filter, setFilter] = useState(NO_STACK_FILTER);
-  const stacks = useListedStacks(useDeferredValue(filter), getOtherShipment);
+  const stacks = useListedStacks(filter, getOtherShipment);
   const availableIds = useMemo(
     () => stacks.map(({ id }) => id).filter((id) => !getOtherShipment(id)),
     [stacks, getOtherShipment],
@@ -99,24 +107,26 @@ function StackPicker({ selection, onClose }: StackPickerProps): ReactElement {
         <RecordList
           items={stacks}
           header={
-            <ChipRow>
-              {availableIds.length > 1 && (
-                <Chip
-                  label={`All ${formatNumber(availableIds.length)}`}
-                  icon={areAllChosen ? 'checkbox' : 'square-outline'}
-                  isSelected={areAllChosen}
-                  onPress={() => toggleStacks(availableIds, !areAllChosen)}
+            !isKeyboardVisible && (
+              <ChipRow>
+                {availableIds.length > 1 && (
+                  <Chip
+                    label={`All ${formatNumber(availableIds.length)}`}
+                    icon={areAllChosen ? 'checkbox' : 'square-outline'}
+                    isSelected={areAllChosen}
+                    onPress={() => toggleStacks(availableIds, !areAllChosen)}
+                  />
+                )}
+                <CompartmentFilterChip
+                  value={filter.compartmentId}
+                  onChange={(compartmentId) => setFilter({ ...filter, compartmentId })}
                 />
-              )}
-              <CompartmentFilterChip
-                value={filter.compartmentId}
-                onChange={(compartmentId) => setFilter({ ...filter, compartmentId })}
-              />
-              <ProductFilterChip
-                value={filter.productType}
-                onChange={(productType) => setFilter({ ...filter, productType })}
-              />
-            </ChipRow>
+                <ProductFilterChip
+                  value={filter.productType}
+                  onChange={(productType) => setFilter({ ...filter, productType })}
+                />
+              </ChipRow>
+            )
           }
           renderItem={(stack) => (
             <StackPickerRow
@@ -143,8 +153,12 @@ function StackPicker({ selection, onClose }: StackPickerProps): ReactElement {
           }
         />
       </View>
-      <SelectionTotals {...selection.totals} />
-      <Button label="Done" onPress={onClose} />
+      {!isKeyboardVisible && (
+        <>
+          <SelectionTotals {...selection.totals} />
+          <Button label="Done" onPress={onClose} />
+        </>
+      )}
     </>
   );
 }
