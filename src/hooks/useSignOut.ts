@@ -6,10 +6,10 @@ import { useConfirm, useToast } from './useFeedback';
 import { useServices } from './useServices';
 
 function getSignOutMessage(unsyncedCount: number): string {
-  const reminder = 'You need a connection to sign in again.';
-  if (unsyncedCount === 0) return `All your records are synced. ${reminder}`;
+  if (unsyncedCount === 0)
+    return 'All your records are synced. You need a connection to sign in again.';
   const records = formatCount(unsyncedCount, 'record has', 'records have');
-  return `${records} not been synced. Nothing is deleted, but your team will not see these changes until you sign in on this phone again. ${reminder}`;
+  return `${records} not been synced. Nothing is deleted, but your team will not see these changes until you sign in on this phone again.`;
 }
 
 /** Returns a function that confirms and signs out. It deletes nothing, and needs no open team. */

@@ -18,7 +18,7 @@ import { useToast } from '@/hooks/useFeedback';
 import { useTeamSession } from '@/hooks/useTeamSession';
 import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 
-import { mapStackedProducts, STACKED_PRODUCT_TYPES } from './stackedProducts';
+import { formatFactor, mapStackedProducts, STACKED_PRODUCT_TYPES } from './stackedProducts';
 
 const factorsSchema = object(
   mapStackedProducts(() => createDecimalSchema({ max: LIMITS.maxM3PerSter })),
@@ -39,7 +39,9 @@ export function ConversionFactorsForm({
   const toast = useToast();
   const inputs = useRef<(TextInput | null)[]>([]);
   const form = useFormik({
-    initialValues: mapStackedProducts((productType) => String(factors.m3PerSter[productType])),
+    initialValues: mapStackedProducts((productType) =>
+      formatFactor(factors.m3PerSter[productType]),
+    ),
     validationSchema: factorsSchema,
     async onSubmit(values) {
       try {

@@ -13,13 +13,14 @@ import { useConversionFactors } from '@/hooks/useConversionFactors';
 import { useTeam } from '@/hooks/useTeam';
 
 import { ConversionFactorsForm } from './ConversionFactorsForm';
-import { STACKED_PRODUCT_TYPES } from './stackedProducts';
+import { formatFactor, STACKED_PRODUCT_TYPES } from './stackedProducts';
 
 function FactorExplanation(): ReactElement {
   return (
     <Notice
       tone="blue"
-      message="A factor is the solid wood in one ster: 10 ster × 0.65 = 6.500 m³. A change applies to new stacks. Saved stacks keep the factor that they were measured with."
+      title="10 ster × 0.65 = 6.500 m³"
+      message="A factor is the solid wood in one ster. A change applies to new stacks; saved stacks keep their factor."
     />
   );
 }
@@ -41,7 +42,7 @@ function ReadOnlyFactors(): ReactElement {
             title={PRODUCT_LABELS[productType]}
             icon={PRODUCT_ICONS[productType]}
             tone={PRODUCT_TONES[productType]}
-            accessory={<Figure value={String(m3PerSter[productType])} unit="m³ per ster" />}
+            accessory={<Figure value={formatFactor(m3PerSter[productType])} unit="m³ per ster" />}
           />
         ))}
       </RowCard>

@@ -14,6 +14,7 @@ import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useTeam } from '@/hooks/useTeam';
 import type { UnsyncedRecord } from '@/store/unsyncedRecords';
 
+import { OfflineCopyCard } from './syncStatus/OfflineCopyCard';
 import { SyncOverview } from './syncStatus/SyncOverview';
 import { UnsyncedRecordRow } from './syncStatus/UnsyncedRecordRow';
 
@@ -46,7 +47,9 @@ export function SyncStatusScreen({ navigation }: TeamScreenProps<'SyncStatus'>):
         header={
           <>
             <SyncOverview status={status} />
-            {items.length > 0 && (
+            {items.length === 0 ? (
+              <OfflineCopyCard />
+            ) : (
               <AppText variant="label" role="heading" style={styles.listTitle}>
                 {`${formatCount(items.length, 'record')} only on this phone`}
               </AppText>

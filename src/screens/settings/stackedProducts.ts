@@ -12,3 +12,9 @@ export function mapStackedProducts<Value>(
     industrialOther: getValue('industrialOther'),
   };
 }
+
+/** Shows at least two decimals, so that factors line up, and never rounds. */
+export function formatFactor(m3PerSter: number): string {
+  const paddedText = m3PerSter.toFixed(2);
+  return Number(paddedText) === m3PerSter ? paddedText : String(m3PerSter);
+}

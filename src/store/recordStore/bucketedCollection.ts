@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@/domain/memoize';
 import type { CollectionName, LocalRecord } from '@/domain/records';
 import type { RecordCollection } from '@/store/recordStoreTypes';
 
@@ -9,12 +10,23 @@ export type Bucket<C extends CollectionName> = ReadonlyMap<string, LocalRecord<C
 /** Buckets by name. */
 export type Buckets<C extends CollectionName> = ReadonlyMap<string, Bucket<C>>;
 
+type BucketLists = Record<'all' | 'active' | 'unsynced', LocalRecord<CollectionName>[]>;
+
+const NO_RECORDS: readonly LocalRecord<CollectionName>[] = [];
+
+const getBucketLists = memoizeByIdentity((bucket: Bucket<CollectionName>): BucketLists => {
+  const all = [...bucket.values()];
+  return {
+    all,
+    active: all.filter(({ deleted }) => !deleted),
+    unsynced: all.filter(({ syncState }) => syncState !== 'synced'),
+  };
+});
+
 /** An immutable collection that shares its unchanged buckets with its previous version. */
 export class BucketedCollection<C extends CollectionName> implements RecordCollection<C> {
   private readonly buckets: Buckets<C>;
-  private allRecords?: LocalRecord<C>[];
-  private activeRecords?: LocalRecord<C>[];
-  private unsyncedRecords?: LocalRecord<C>[];
+  private readonly lists: Partial<BucketLists> = {};
 
   constructor(buckets: Buckets<C>) {
     this.buckets = buckets;
@@ -25,18 +37,15 @@ export class BucketedCollection<C extends CollectionName> implements RecordColle
   }
 
   listAll(): readonly LocalRecord<C>[] {
-    this.allRecords ??= [...this.buckets.values()].flatMap((bucket) => [...bucket.values()]);
-    return this.allRecords;
+    return this.getList('all');
   }
 
   listActive(): readonly LocalRecord<C>[] {
-    this.activeRecords ??= this.listAll().filter(({ deleted }) => !deleted);
-    return this.activeRecords;
+    return this.getList('active');
   }
 
   listUnsynced(): readonly LocalRecord<C>[] {
-    this.unsyncedRecords ??= this.listAll().filter(({ syncState }) => syncState !== 'synced');
-    return this.unsyncedRecords;
+    return this.getList('unsynced');
   }
 
   /** Returns copies of only the buckets that `records` belong to, with `records` set in them. */
@@ -52,5 +61,13 @@ export class BucketedCollection<C extends CollectionName> implements RecordColle
 
   replaceBuckets(changedBuckets: Buckets<C>): BucketedCollection<C> {
     return new BucketedCollection(new Map([...this.buckets, ...changedBuckets]));
+  }
+
+  /** After a save, only the changed bucket is filtered again. */
+  private getList(name: keyof BucketLists): readonly LocalRecord<C>[] {
+    this.lists[name] ??= NO_RECORDS.concat(
+      ...Array.from(this.buckets.values(), (bucket) => getBucketLists(bucket)[name]),
+    );
+    return this.lists[name] as LocalRecord<C>[];
   }
 }
