@@ -65,7 +65,8 @@ async function checkAndroidPermissions(appManifest: AndroidManifest): Promise<vo
   assert.deepEqual(shortNames.sort(), EXPECTED_ANDROID_PERMISSIONS);
 
   const storage = declarations.find(({ $ }) => $['android:name'].includes('WRITE_EXTERNAL'));
-  assert.equal(storage?.$['android:maxSdkVersion'], '28');
+  const storageAttributes: Record<string, string | undefined> = { ...storage?.$ };
+  assert.equal(storageAttributes['android:maxSdkVersion'], '28');
 }
 
 function checkAndroidFileTypes(manifest: AndroidManifest): void {

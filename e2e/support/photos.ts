@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton } from './map';
+import { findStackRow, pressButton } from './userActions';
 
 interface PhotoOptions {
   width?: number;
@@ -32,19 +32,26 @@ function drawLogStack({ width = 2400, height = 1800, hue = 140 }: PhotoOptions):
 
 /** Chooses a drawn picture in the open "Add photo" sheet, and waits for the sheet to close. */
 export async function choosePhoto(page: Page, options: PhotoOptions = {}): Promise<void> {
-  const base64 = await page.evaluate(async (svg) => {
+  const dataUrl = await page.evaluate((svg) => {
     const image = new Image();
     image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
-    await image.decode();
-    const canvas = document.createElement('canvas');
-    canvas.width = image.width;
-    canvas.height = image.height;
-    canvas.getContext('2d')?.drawImage(image, 0, 0);
-    return canvas.toDataURL('image/jpeg').replace(/^.*,/, '');
+    return image.decode().then(() => {
+      const canvas = document.createElement('canvas');
+      canvas.width = image.width;
+      canvas.height = image.height;
+      canvas.getContext('2d')?.drawImage(image, 0, 0);
+      return canvas.toDataURL('image/jpeg');
+    });
   }, drawLogStack(options));
   const chooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose from gallery');
-  const buffer = Buffer.from(base64, 'base64');
+  const buffer = Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
   await (await chooser).setFiles({ name: 'stack.jpg', mimeType: 'image/jpeg', buffer });
   await page.getByRole('button', { name: 'Choose from gallery' }).waitFor({ state: 'hidden' });
+}
+
+/** Opens the demo owner's firewood stack from the Stacks tab. */
+export async function openStackA12(page: Page): Promise<void> {
+  await page.getByLabel('Search stack number', { exact: true }).fill('A-12');
+  await findStackRow(page, 'A-12').click();
 }

@@ -37,7 +37,7 @@ export function AddPhotoSheet({ isVisible, ...props }: AddPhotoSheetProps): Reac
   return (
     <Sheet
       title="Add photo"
-      subtitle="Saved on this phone first, then shared with your team."
+      subtitle="Works without a signal."
       isVisible={isVisible}
       onClose={props.onClose}
     >

@@ -11,7 +11,7 @@ import { COLORS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { formatDateTime } from '@/domain/format';
 import { canDeleteRecord } from '@/domain/permissions';
 import type { Photo } from '@/domain/records';
-import { useConfirm, useFeedbackStore, useToast } from '@/hooks/useFeedback';
+import { useConfirm, useModalBackHandler, useToast } from '@/hooks/useFeedback';
 import { useTeam } from '@/hooks/useTeam';
 import { useTeamSession } from '@/hooks/useTeamSession';
 
@@ -31,7 +31,7 @@ export function PhotoViewer({ photo, photos, onSelect, onClose }: PhotoViewerPro
   const insets = useSafeAreaInsets();
   const { team, user, getMemberName } = useTeam();
   const { records } = useTeamSession();
-  const feedback = useFeedbackStore();
+  const handleBackButton = useModalBackHandler(onClose);
   const confirm = useConfirm();
   const toast = useToast();
   const uploadTag = useUploadTag(photo);
@@ -40,11 +40,6 @@ export function PhotoViewer({ photo, photos, onSelect, onClose }: PhotoViewerPro
   function selectNeighbor(step: 1 | -1): void {
     const neighbor = photos[index + step];
     if (neighbor) onSelect(neighbor);
-  }
-
-  function handleBackButton(): void {
-    if (feedback.state.getState().dialog) feedback.answerDialog(false);
-    else onClose();
   }
 
   async function deletePhoto(): Promise<void> {
@@ -90,7 +85,7 @@ export function PhotoViewer({ photo, photos, onSelect, onClose }: PhotoViewerPro
               icon="trash-outline"
               label="Delete photo"
               variant="header"
-              onPress={deletePhoto}
+              onPress={() => void deletePhoto()}
             />
           )}
         </View>

@@ -24,8 +24,8 @@ import { useRecord } from '@/hooks/useRecords';
 import { useTeam } from '@/hooks/useTeam';
 
 const RECORD_NAME = 'field point';
-/** The header truncates a longer label on a small phone, so a row repeats it in full. */
-const MAX_HEADER_LABEL_LENGTH = 14;
+/** The header truncates a longer label on a small phone, so a card repeats it in full. */
+const MAX_HEADER_LABEL_LENGTH = 12;
 
 export function FieldPointDetailScreen({
   navigation,
@@ -41,13 +41,14 @@ export function FieldPointDetailScreen({
 
   if (!point) return <MissingRecordScreen recordName={RECORD_NAME} />;
   const { label, note, position } = point;
+  const isLabelLong = label.length > MAX_HEADER_LABEL_LENGTH;
 
   function showOnMap(): void {
-    navigation.navigate('Tabs', { screen: 'Map', params: { center: position } }, { pop: true });
+    navigation.popTo('Tabs', { screen: 'Map', params: { center: { ...position } } });
   }
 
-  function deletePoint(): Promise<void> {
-    return deleteRecord({
+  function deletePoint(): void {
+    void deleteRecord({
       collection: 'fieldPoints',
       id: fieldPointId,
       recordName: RECORD_NAME,
@@ -89,22 +90,21 @@ export function FieldPointDetailScreen({
           ]}
         />
         <ReadOnlyNotice record={point} recordName={RECORD_NAME} />
-        {note !== '' && (
-          <Card title="Note">
-            <AppText selectable>{note}</AppText>
+        {(isLabelLong || note !== '') && (
+          <Card title={isLabelLong ? label : 'Note'}>
+            {note !== '' && <AppText selectable>{note}</AppText>}
           </Card>
         )}
         <MiniMap position={position} onPress={showOnMap} />
         <PhotoGallery recordType="point" recordId={fieldPointId} />
         <RowCard>
-          {label.length > MAX_HEADER_LABEL_LENGTH && <DetailRow label="Label" value={label} />}
           <DetailRow label="Position" value={formatCoordinates(position)} />
           <DetailRow label="Accuracy" value={formatAccuracy(position) ?? 'Chosen on the map'} />
           {feature && (
             <DetailRow label="Inside" value={joinLabels(feature.name, feature.layerName)} />
           )}
           <DetailRow label="Recorded by" value={getMemberName(point.createdBy)} />
-          <DetailRow label="Recorded" value={formatDateTime(point.createdAt)} />
+          <DetailRow label="Recorded on" value={formatDateTime(point.createdAt)} />
         </RowCard>
         {canDeleteRecord(point, user.id, team) && (
           <Button

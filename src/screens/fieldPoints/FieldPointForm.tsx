@@ -9,13 +9,11 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
 import { FormBody } from '@/components/FormBody';
-import { getFieldProps } from '@/components/getFieldProps';
 import { MiniMap } from '@/components/map/MiniMap';
 import { PositionField } from '@/components/map/PositionField';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { TextField } from '@/components/TextField';
-import { VoiceButton } from '@/components/voice/VoiceButton';
+import { SpokenField } from '@/components/SpokenField';
 import { createTextSchema } from '@/domain/fieldSchemas';
 import { LIMITS } from '@/domain/limits';
 import type { FieldPoint, RecordFields } from '@/domain/records';
@@ -63,7 +61,7 @@ export function FieldPointForm(props: FieldPointFormProps): ReactElement {
     },
   });
   const allowLeaving = useUnsavedChangesPrompt(form.dirty);
-  const { label, note, position } = form.values;
+  const { label, position } = form.values;
 
   return (
     <Screen>
@@ -81,20 +79,15 @@ export function FieldPointForm(props: FieldPointFormProps): ReactElement {
         }
       >
         <Card>
-          <TextField
-            {...getFieldProps(form, 'label')}
+          <SpokenField
+            form={form}
+            name="label"
+            input={{ kind: 'dictation' }}
             label="Label"
             placeholder="What is here?"
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => noteInput.current?.focus()}
-            accessory={
-              <VoiceButton
-                fieldLabel="Label"
-                input={{ kind: 'dictation' }}
-                onValue={(text) => form.setFieldValue('label', text)}
-              />
-            }
           />
           <ChipRow>
             {COMMON_LABELS.map((commonLabel) => (
@@ -106,19 +99,14 @@ export function FieldPointForm(props: FieldPointFormProps): ReactElement {
               />
             ))}
           </ChipRow>
-          <TextField
-            {...getFieldProps(form, 'note')}
+          <SpokenField
+            form={form}
+            name="note"
+            input={{ kind: 'dictation' }}
             ref={noteInput}
             label="Note"
             placeholder="What should your team know?"
             multiline
-            accessory={
-              <VoiceButton
-                fieldLabel="Note"
-                input={{ kind: 'dictation' }}
-                onValue={(text) => form.setFieldValue('note', `${note} ${text}`.trim())}
-              />
-            }
           />
         </Card>
         <PositionField

@@ -3,7 +3,7 @@ import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
 // The React Native build of `firebase/auth` exports this function, but the package's types omit it.
 declare module 'firebase/auth' {
-  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
 }
 
 /** Without this persistence, Firebase Auth signs the user out at every launch. */

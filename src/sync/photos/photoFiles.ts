@@ -1,13 +1,12 @@
 import pLimit from 'p-limit';
 
-import { LIMITS } from '@/domain/limits';
+import { getPhotoError } from '@/domain/photoValidation';
 import type { Photo } from '@/domain/records';
 
 import { getPhotoPath, type PhotoContext } from './photoContext';
 import type { PhotoSubject } from './photoRecords';
 
 const DOWNLOAD_CONCURRENCY = 2;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export interface NewPhoto extends PhotoSubject, Pick<Photo, 'position'> {
   jpegBytes: Uint8Array;
@@ -40,10 +39,8 @@ export function createPhotoFiles(context: PhotoContext): PhotoFiles {
 
   return {
     async addPhoto({ jpegBytes, ...fields }) {
-      if (jpegBytes.length > LIMITS.maxPhotoBytes) {
-        const limitMb = LIMITS.maxPhotoBytes / BYTES_PER_MEGABYTE;
-        throw new Error(`This photo is over ${limitMb} MB even after resizing. Try another one.`);
-      }
+      const photoError = getPhotoError(jpegBytes);
+      if (photoError) throw new Error(photoError);
       const id = generateId();
       const path = getPhotoPath(context, id);
       try {
