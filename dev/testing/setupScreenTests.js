@@ -33,6 +33,9 @@ configure({ asyncUtilTimeout: 10_000 });
 let consoleMessages = [];
 
 beforeEach(() => {
+  // The whole app runs, with timers (sync, tabs, lists) that set state between two act() calls.
+  // Outside act(), React then schedules those updates as it does on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   consoleMessages = [];
   for (const method of ['error', 'warn']) {
     jest.spyOn(console, method).mockImplementation((...values) => {

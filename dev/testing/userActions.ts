@@ -1,19 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { setTimeout } from 'node:timers/promises';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { runAndSettle } from './renderApp';
-
-const TAB_NAMES = ['Stacks', 'Map', 'Tally', 'Shipments', 'Reports'];
-/** The tab navigator sets state 32 ms after each change of tab. */
-const TAB_SETTLE_MS = 50;
 
 /** Presses the visible control with the accessibility label or text `name`. */
 export async function pressControl(name: string | RegExp): Promise<void> {
   const control = await screen.findByRole(/^(button|tab|radio|switch|checkbox|link)$/, { name });
-  const isTab = TAB_NAMES.includes(control.props.accessibilityLabel);
   // The handler's promise is not awaited, because it may wait for a dialog's answer.
   await runAndSettle(() => void fireEvent.press(control));
-  if (isTab) await act(() => setTimeout(TAB_SETTLE_MS));
 }
 
 /** Replaces the text of the visible field labelled `label`. */
