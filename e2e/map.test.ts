@@ -5,15 +5,9 @@ import { createDemoRecords } from '@dev/demo/records/createDemoRecords';
 import { resolveProjectPath } from '@dev/launcher/projectPaths';
 
 import { findText, openApp, reopenApp } from './support/app';
-import {
-  chooseLayerFile,
-  jumpTo,
-  openMapTab,
-  pressButton,
-  pressMap,
-  waitForRenderedCount,
-} from './support/map';
+import { chooseLayerFile, jumpTo, openMapTab, pressMap, waitForRenderedCount } from './support/map';
 import { createTestTeam } from './support/testTeams';
+import { pressButton } from './support/userActions';
 
 const INSIDE_113 = { lat: 40.603, lng: 31.617 };
 const STACK_POSITION = { lat: 40.605, lng: 31.605, accuracyM: 4 };

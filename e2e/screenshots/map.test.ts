@@ -3,9 +3,10 @@ import { DEMO_USER_POSITION } from '@dev/demo/district/userPosition';
 import { resolveProjectPath } from '@dev/launcher/projectPaths';
 
 import { findText, openApp } from '../support/app';
-import { chooseLayerFile, jumpTo, openMapTab, pressButton, waitForIdleMap } from '../support/map';
+import { chooseLayerFile, jumpTo, openMapTab, waitForIdleMap } from '../support/map';
 import { captureScreenshot } from '../support/screenshots';
 import { createTestTeam } from '../support/testTeams';
+import { pressButton } from '../support/userActions';
 
 const PLAN_PATH = resolveProjectPath('src/screens/map/fixtures/harvest-plan.kml');
 

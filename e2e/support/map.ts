@@ -3,6 +3,8 @@ import type { Page } from 'playwright-core';
 import type { Coordinates } from '@/domain/records';
 import type { MapContainer } from '@dev/browser/map/MapLibreView';
 
+import { pressButton } from './userActions';
+
 type FileInput = string | { name: string; mimeType: string; buffer: Buffer };
 
 const MAP_SELECTOR = '[data-testid=map]';
@@ -18,10 +20,6 @@ export async function waitForIdleMap(page: Page): Promise<void> {
 export async function openMapTab(page: Page): Promise<void> {
   await page.getByRole('tab', { name: /Map/ }).click();
   await waitForIdleMap(page);
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Presses the button `buttonName` and answers the file picker with `file`. */

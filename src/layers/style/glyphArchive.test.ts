@@ -18,9 +18,13 @@ function getRangeFile(font, codePoint) {
   return archive.file(`${font}/${start}-${start + 255}.pbf`);
 }
 
-test('the text font has a file for every range, so that no label can stall a tile', () => {
+test('the text font has a file for every 16-bit range, so that no label can stall a tile', () => {
   const rangeStarts = Array.from({ length: 256 }, (_, index) => index * 256);
   expect(rangeStarts.filter((start) => !getRangeFile(MAP_FONTS.text, start))).toEqual([]);
+});
+
+test.each([...'🌲🪵🚜'])('the range of the emoji %s has a file', (emoji) => {
+  expect(getRangeFile(MAP_FONTS.text, emoji.codePointAt(0))).not.toBeNull();
 });
 
 test.each([...'AğΩЖ'])('the range of “%s” holds glyph bitmaps', async (character) => {

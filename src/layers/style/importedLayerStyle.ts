@@ -16,7 +16,7 @@ import {
 
 const CASING_WIDTH = 1;
 const CASING_OPACITY = 0.7;
-const POINT_RADIUS = 5.5;
+const POINT_RADIUS: Expression = ['interpolate', ['linear'], ['zoom'], 6, 3, 14, 5.5];
 
 /** Returns the id of the style layer that draws, and reports taps on, features of `kind`. */
 export function getStyleLayerId(layerId: string, kind: FeatureKind): string {
@@ -117,7 +117,7 @@ export function buildShapeStyle(layer: Layer): MapStyle {
         'circle-radius': POINT_RADIUS,
         'circle-color': selectByStyle(paints, ({ point }) => point.color),
         'circle-opacity': pointOpacity,
-        'circle-stroke-width': 1.5,
+        'circle-stroke-width': 1.2,
         'circle-stroke-color': selectByStyle(paints, ({ point }) => getCasingColor(point.color)),
         'circle-stroke-opacity': pointOpacity,
       },

@@ -11,11 +11,13 @@ import { usePickLayerFile } from './import/usePickLayerFile';
 export function EmptyMapCard(): ReactElement | null {
   const stacks = useRecords('stacks');
   const fieldPoints = useRecords('fieldPoints');
-  const hasLayer = useLayerSelector(
-    ({ layers, importState }) => layers.length > 0 || importState.status === 'importing',
+  const mayHaveLayer = useLayerSelector(
+    ({ isLoaded, layers, importState }) =>
+      !isLoaded || layers.length > 0 || importState.status === 'importing',
   );
   const pickLayerFile = usePickLayerFile();
-  if (hasLayer || fieldPoints.length > 0 || stacks.some(({ position }) => position)) return null;
+  if (mayHaveLayer || fieldPoints.length > 0 || stacks.some(({ position }) => position))
+    return null;
 
   return (
     <ListCard

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '@/constants/theme';
-import type { Coordinates } from '@/domain/records';
 import { useLayers, useLayerSelector } from '@/hooks/useLayers';
 import { useServices } from '@/hooks/useServices';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { CLOSE_ZOOM, type Viewport } from '@/layers/style/mapCamera';
+import { UNCLUSTERED_ZOOM } from '@/layers/style/markerStyle';
 
 import { ImportOutcomePanel, needsAttention } from './import/ImportOutcomePanel';
 import { MapControls } from './MapControls';
@@ -17,17 +17,13 @@ import { getDetailPanelHeight, getListPanelHeight } from './panelHeights';
 import { useMapCamera } from './useMapCamera';
 import { useMapPanel } from './useMapPanel';
 import { useMapStyle } from './useMapStyle';
+import { useRouteCenter } from './useRouteCenter';
 
-interface MapContentProps {
-  viewport: Viewport;
-  routeCenter: Coordinates | undefined;
-}
-
-export function MapContent({ viewport, routeCenter }: MapContentProps): ReactElement {
+export function MapContent({ viewport }: { viewport: Viewport }): ReactElement {
   const { MapView } = useServices();
   const navigation = useNavigation();
   const user = useUserPosition();
-  const cameraControls = useMapCamera(viewport, routeCenter, user.position);
+  const cameraControls = useMapCamera(viewport, user.position);
   const { panel, setPanel, handlePress, showFeature } = useMapPanel(cameraControls);
   const hasImportOutcome = useLayerSelector(({ importState }) => needsAttention(importState));
   const dismissImportResult = useLayers('dismissImportResult');
@@ -40,6 +36,11 @@ export function MapContent({ viewport, routeCenter }: MapContentProps): ReactEle
   const top = viewport.coveredTop + SPACING.md;
   const isDetailPanel = hasImportOutcome || panel?.type === 'feature' || panel?.type === 'markers';
   const maxHeight = isDetailPanel ? getDetailPanelHeight(viewport) : getListPanelHeight(viewport);
+
+  useRouteCenter((center) => {
+    setPanel(null);
+    cameraControls.centerOn(center, UNCLUSTERED_ZOOM);
+  });
 
   useEffect(() => {
     // The GPS button reports a failure if the user asks for the position.

@@ -1,22 +1,18 @@
-import { useIsFocused, useRoute, type RouteProp } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { TabRoutes } from '@/app/routes';
-import { LoadingState } from '@/components/EmptyState';
-import { useBaseMap, useLayers } from '@/hooks/useLayers';
+import { useBaseMap } from '@/hooks/useLayers';
 import { MAP_COLORS } from '@/layers/style/mapColors';
 
 import { MapContent } from './MapContent';
 
 export function MapScreen(): ReactElement {
-  const { params } = useRoute<RouteProp<TabRoutes, 'Map'>>();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const isLoaded = useLayers('isLoaded');
   const { baseMap } = useBaseMap();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const { width, height } = layout ?? frame;
@@ -25,15 +21,11 @@ export function MapScreen(): ReactElement {
   return (
     <View style={styles.screen} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
       {isFocused && <StatusBar style={baseMap === 'satellite' ? 'light' : 'dark'} />}
-      {isLoaded ? (
-        <MapContent viewport={viewport} routeCenter={params?.center} />
-      ) : (
-        <LoadingState message="Opening the map…" />
-      )}
+      <MapContent viewport={viewport} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: MAP_COLORS.land },
+  screen: { flex: 1, backgroundColor: MAP_COLORS.land },
 });

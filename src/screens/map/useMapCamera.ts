@@ -10,7 +10,6 @@ import {
   getPositionBounds,
   type Viewport,
 } from '@/layers/style/mapCamera';
-import { UNCLUSTERED_ZOOM } from '@/layers/style/markerStyle';
 import type { MapCamera } from '@/services/mapView';
 
 import { getDetailPanelHeight } from './panelHeights';
@@ -40,22 +39,17 @@ function useContentBounds(): () => Bounds | null {
 
 /**
  * Starts on the team's work, or else on the user, as soon as either is known. After that the
- * camera moves only on request, which includes each new `routeCenter`.
+ * camera moves only on request.
  */
 export function useMapCamera(
   viewport: Viewport,
-  routeCenter: Coordinates | undefined,
   userPosition: Coordinates | null,
 ): MapCameraControls {
   const getContentBounds = useContentBounds();
   const [camera, setCamera] = useState<MapCamera | null>(null);
-  const [shownRouteCenter, setShownRouteCenter] = useState<Coordinates>();
   const panelViewport = { ...viewport, coveredBottom: getDetailPanelHeight(viewport) };
 
-  if (routeCenter && routeCenter !== shownRouteCenter) {
-    setShownRouteCenter(routeCenter);
-    setCamera({ center: routeCenter, zoom: UNCLUSTERED_ZOOM });
-  } else if (!camera) {
+  if (!camera) {
     const bounds = getContentBounds() ?? getPositionBounds([userPosition]);
     if (bounds) setCamera(fitCamera(bounds, viewport));
   }

@@ -4,14 +4,13 @@ import type { Position } from '@/domain/records';
 import { useBaseMap, useLayers } from '@/hooks/useLayers';
 import { useRecords } from '@/hooks/useRecords';
 import { useStackAssignments } from '@/hooks/useStackAssignments';
+import { useValueWhileFocused } from '@/hooks/useValueWhileFocused';
 import type { FeatureGeometry } from '@/layers/layerTypes';
 import { buildGroundStyle } from '@/layers/style/groundStyle';
 import { buildFieldPointStyle, buildStackStyle } from '@/layers/style/markerStyle';
 import { mergeStyles } from '@/layers/style/styleParts';
 import { buildUserPositionStyle } from '@/layers/style/userPositionStyle';
 import type { MapStyle } from '@/services/mapView';
-
-import { useValueWhileFocused } from './useValueWhileFocused';
 
 /** Each part is rebuilt only when its input changes: a GPS fix does not touch the stacks. */
 export function useMapStyle(

@@ -9,13 +9,13 @@ import { StatBoxes } from '@/components/StatBoxes';
 import { LIMITS } from '@/domain/limits';
 import { useOpenDirections } from '@/hooks/useOpenDirections';
 import { useRecords } from '@/hooks/useRecords';
+import { useValueWhileFocused } from '@/hooks/useValueWhileFocused';
 import { getFolderPath } from '@/layers/layerFolders';
 import type { Layer, LayerFeature } from '@/layers/layerTypes';
 
 import { getFeatureTitle } from '../featureKinds';
 import { LayerSwatch } from '../layers/LayerSwatch';
 import { MapPanel, PanelBody } from '../MapPanel';
-import { useValueWhileFocused } from '../useValueWhileFocused';
 import { listFeatureStats } from './featureStats';
 
 interface FeaturePanelProps {

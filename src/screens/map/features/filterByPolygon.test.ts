@@ -6,14 +6,14 @@ import { filterByPolygon } from './filterByPolygon';
 
 const vertexArbitrary = fc.tuple(fc.nat(10), fc.nat(10));
 const ringArbitrary = fc
-  .array(vertexArbitrary, { minLength: 3, maxLength: 8 })
+  .uniqueArray(vertexArbitrary, { minLength: 3, maxLength: 8, selector: ([, lat]) => lat })
   .map((vertices) => [...vertices, vertices[0]]);
 const polygonsArbitrary = fc.array(fc.array(ringArbitrary, { minLength: 1, maxLength: 2 }), {
   minLength: 1,
   maxLength: 3,
 });
 
-// The latitudes meet vertices exactly, and the longitudes lie on no edge.
+// The latitudes meet vertices exactly, and no record lies on an edge, as no edge is horizontal.
 const RECORDS = Array.from({ length: 23 * 12 }, (_, index) => ({
   position: { lat: (index % 23) / 2 - 0.5, lng: Math.floor(index / 23) - Math.SQRT1_2 },
 }));

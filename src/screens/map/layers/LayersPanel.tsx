@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { DividedRows } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
+import { useToast } from '@/hooks/useFeedback';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLayers, useLayerSelector } from '@/hooks/useLayers';
 
@@ -22,9 +23,16 @@ export function LayersPanel({ onOpenSettings, onClose }: LayersPanelProps): Reac
   const layers = useLayers('layers');
   const unreadableLayers = useLayers('unreadableLayers');
   const isImporting = useLayerSelector(({ importState }) => importState.status === 'importing');
+  const isLoaded = useLayers('isLoaded');
+  const loadLayers = useLayers('loadLayers');
+  const toast = useToast();
   const isOnline = useIsOnline();
   const pickLayerFile = usePickLayerFile();
   const isEmpty = layers.length + unreadableLayers.length === 0;
+
+  function retryLoading(): void {
+    loadLayers().catch((error: unknown) => toast.showError('They cannot be read.', error));
+  }
 
   return (
     <MapPanel title="Layers" accessory={<BaseMapChips />} onClose={onClose}>
@@ -35,6 +43,13 @@ export function LayersPanel({ onOpenSettings, onClose }: LayersPanelProps): Reac
             tone="neutral"
             icon="cloud-offline-outline"
             message="No signal. Your layers and stacks still show. The base map shows only where you have viewed it before."
+          />
+        )}
+        {!isLoaded && (
+          <Notice
+            tone="amber"
+            message="Your layers have not been loaded."
+            action={{ label: 'Try again', onPress: retryLoading }}
           />
         )}
         {!isEmpty && (
@@ -51,7 +66,7 @@ export function LayersPanel({ onOpenSettings, onClose }: LayersPanelProps): Reac
             ))}
           </DividedRows>
         )}
-        {isEmpty && !isImporting && (
+        {isLoaded && isEmpty && !isImporting && (
           <EmptyState
             icon="layers-outline"
             title="No layers yet"

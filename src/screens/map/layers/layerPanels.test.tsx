@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createExternalFile } from '@dev/convertLayer/createExternalFile';
 import { buildKml, buildPlacemark, LINE } from '@dev/testing/kmlBuilders';
 import { findStyleLayers, getMapProps } from '@dev/testing/mapQueries';
+import { TEST_OWNER } from '@dev/testing/recordBuilders';
 import { restartApp, runAndSettle } from '@dev/testing/renderApp';
 import { PLAN_FILE, renderMap } from '@dev/testing/renderMap';
 import { enterText, pressControl } from '@dev/testing/userActions';
@@ -124,9 +125,26 @@ test.each([
   expect(findStyleLayers('-polygon')).toHaveLength(expectedCount);
 });
 
+test('layers that failed to load can be loaded again', async () => {
+  let brokenListing;
+  await renderMap({
+    layerFiles: [PLAN_FILE],
+    prepare: ({ files }) => {
+      brokenListing = jest.spyOn(files, 'listDirectory').mockRejectedValue(new Error('I/O error'));
+    },
+  });
+  await pressControl('Layers');
+  brokenListing.mockRestore();
+  await pressControl('Try again');
+  expect(findStyleLayers('-polygon')).toHaveLength(1);
+});
+
 test('a layer whose files are lost is listed, and can be removed', async () => {
   const services = await openLayers();
-  await services.files.remove('layers');
+  const [{ source }] = findStyleLayers('-polygon');
+  await services.files.remove(
+    `layers/${TEST_OWNER.id}/${source.replace('-shapes', '')}/manifest.json`,
+  );
   await restartApp(services);
   await pressControl('Map');
   await pressControl('Layers');
