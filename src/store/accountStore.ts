@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isTeamOwner } from '@/domain/permissions';
 import type { TeamSnapshot, User } from '@/domain/team';
 import type { VolumeUnit } from '@/domain/volume';
 import type { AppServices } from '@/services/appServices';
@@ -20,6 +21,7 @@ export interface AccountStore {
   state: StoreApi<AccountState>;
   /** Keeps a team that the user was removed from, whose unsynced records must stay reachable. */
   refreshTeams(): Promise<void>;
+  /** Opens the user's own team of that name if it exists, so a retry after a timeout is safe. */
   createTeam(name: string): Promise<void>;
   joinTeam(inviteCode: string): Promise<void>;
   selectTeam(teamId: string | null): Promise<void>;
@@ -77,7 +79,12 @@ export async function loadAccountStore(
     user,
     state,
     refreshTeams: async () => saveTeams(await teamApi.listTeams(user.id)),
-    createTeam: async (name) => openTeam(await teamApi.createTeam(name)),
+    async createTeam(name) {
+      const existingTeam = (await teamApi.listTeams(user.id)).find(
+        ({ team }) => isTeamOwner(team, user.id) && team.name === name,
+      );
+      await openTeam(existingTeam ?? (await teamApi.createTeam(name)));
+    },
     joinTeam: async (inviteCode) => openTeam(await teamApi.joinTeam(inviteCode)),
     selectTeam: (selectedTeamId) => updateState(() => ({ selectedTeamId })),
     saveTeamSnapshot: (snapshot) => saveTeams([snapshot]),
