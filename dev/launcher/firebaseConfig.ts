@@ -21,13 +21,11 @@ export async function writeFirebaseConfig(outputDirectory: string, host: string)
       runtime: projectConfig.functions.runtime,
     },
     emulators: {
+      ...projectConfig.emulators,
       auth: { host, port: EMULATOR_PORTS.auth },
       firestore: { host, port: EMULATOR_PORTS.firestore, websocketPort: firestoreWebsocket },
       functions: { host, port: EMULATOR_PORTS.functions },
       ...Object.fromEntries(internalEmulators),
-      ui: { enabled: false },
-      // The rule tests use a project of their own.
-      singleProjectMode: false,
     },
   };
   await writeFile(path.join(outputDirectory, 'firebase.json'), JSON.stringify(config, null, 2));

@@ -10,14 +10,21 @@ import { type Placemark, writeFolder, writePolygon, writeStyle } from './kmlWrit
 
 const BOUNDARY_STYLE = { color: 'ff3d8015', width: 2 };
 
-/** Stand types in the notation of Turkish management plans: species, stage and closure. */
-const STANDS = [
+interface Stand {
+  /** In the notation of Turkish management plans: species, stage and closure. */
+  type: string;
+  species: string;
+  ageClass: string;
+  styleId: string;
+}
+
+const STANDS: readonly [Stand, ...Stand[]] = [
   { type: 'Çkd2', species: 'Black pine', ageClass: 'V', styleId: 'mature' },
   { type: 'Çscd3', species: 'Scots pine', ageClass: 'IV', styleId: 'mature' },
   { type: 'GKnd3', species: 'Fir', ageClass: 'VI', styleId: 'old' },
   { type: 'KnMbc3', species: 'Beech', ageClass: 'III', styleId: 'young' },
   { type: 'ÇsGbc2', species: 'Scots pine', ageClass: 'II', styleId: 'young' },
-] as const;
+];
 
 function createPlacemark(code: number): Placemark {
   const worked = WORKED_COMPARTMENTS.find((compartment) => compartment.code === code);

@@ -1,5 +1,6 @@
-import type { LogPiece, ProductType, Stack, StackedProductType } from '@/domain/records';
-import { calculateCylinderVolume, calculateStackedVolume, sumVolumes } from '@/domain/volume';
+import type { ProductType, Stack, StackedProductType } from '@/domain/records';
+import { EMPTY_STACK_VALUES, type StackFormValues } from '@/domain/stacks/stackFormValues';
+import { createStackFields, measureStack, parsePiece } from '@/domain/stacks/stackMeasurement';
 
 import { toCoordinates } from '../district/grid';
 import { getRoadsidePoint } from '../district/roads';
@@ -8,10 +9,7 @@ import { pickInteger, pickItem } from '../noise';
 import type { SeedContext } from '../seedTeam';
 import { createMetadata, getCompartmentId, getDemoId } from './demoMetadata';
 
-type Measurements = Pick<
-  Stack,
-  'lengthM' | 'widthM' | 'heightM' | 'm3PerSter' | 'pieces' | 'volumeSter' | 'volumeM3'
->;
+const STACK_INTERVAL_DAYS = 0.005;
 
 const PRODUCT_SEQUENCE: readonly ProductType[] = [
   'log',
@@ -39,41 +37,25 @@ const NOTES: Record<string, string> = {
   'C-4': 'Reserved for the village cooperative.',
 };
 
-function measureLogs(seed: number): Measurements {
-  const lengthM = pickItem([3, 4, 4, 5], seed);
-  const pieces = Array.from({ length: pickInteger([14, 38], seed, 1) }, (_, index): LogPiece => {
+function generateLogPieces(seed: number): Partial<StackFormValues> {
+  const pieceLengthM = String(pickItem([3, 4, 4, 5], seed));
+  const pieces = Array.from({ length: pickInteger([14, 38], seed, 1) }, (_, index) => {
     const diameterCm =
       pickInteger([11, 24], seed, index, 2) + pickInteger([11, 24], seed, index, 3);
-    return {
-      lengthM,
-      midDiameterCm: diameterCm,
-      volumeM3: calculateCylinderVolume({ lengthM, diameterCm }),
-    };
+    return parsePiece({ pieceLengthM, pieceDiameterCm: String(diameterCm) });
   });
-  const volumeM3 = sumVolumes(pieces, (piece) => piece.volumeM3);
-  return {
-    lengthM: null,
-    widthM: null,
-    heightM: null,
-    m3PerSter: null,
-    pieces,
-    volumeSter: null,
-    volumeM3,
-  };
+  return { pieces: pieces.filter((piece) => piece !== null) };
 }
 
-function measureStackedWood(
+function generateDimensions(
   productType: StackedProductType,
-  m3PerSter: number,
   seed: number,
-): Measurements {
-  const dimensions = {
-    lengthM: pickInteger([35, 90], seed) / 10,
-    widthM: BILLET_LENGTHS_M[productType],
-    heightM: pickInteger([22, 36], seed, 1) / 20,
-    m3PerSter,
+): Partial<StackFormValues> {
+  return {
+    lengthM: String(pickInteger([35, 90], seed) / 10),
+    widthM: String(BILLET_LENGTHS_M[productType]),
+    heightM: String(pickInteger([22, 36], seed, 1) / 20),
   };
-  return { ...dimensions, pieces: [], ...calculateStackedVolume(dimensions) };
 }
 
 function getMaterialType(productType: ProductType, seed: number): string {
@@ -81,37 +63,49 @@ function getMaterialType(productType: ProductType, seed: number): string {
   return productType === 'mineProp' ? 'Debarked' : pickItem(['Debarked', 'With bark'], seed);
 }
 
-function createStack(context: SeedContext, compartment: WorkedCompartment, index: number): Stack {
-  const {
-    code,
-    stackCount,
-    stackingDaysAgo: [firstDaysAgo, lastDaysAgo],
-  } = compartment;
+/** Returns what a forester would have entered in the Stack Editor. */
+function generateFormValues(compartment: WorkedCompartment, index: number): StackFormValues {
+  const { code, stackCount } = compartment;
   const seed = code * 100 + index;
   const number = `${compartment.stackPrefix}-${index + 1}`;
   const productType = PRODUCT_SEQUENCE[(code + index) % PRODUCT_SEQUENCE.length] ?? 'log';
   return {
-    ...createMetadata(context, {
-      id: getDemoId(`stack ${number}`),
-      author: index % 3 === 1 ? 'member' : 'owner',
-      daysAgo:
-        Math.round(firstDaysAgo - ((firstDaysAgo - lastDaysAgo) * index) / (stackCount - 1)) +
-        (stackCount - index) / 200,
-    }),
+    ...EMPTY_STACK_VALUES,
+    ...(productType === 'log' ? generateLogPieces(seed) : generateDimensions(productType, seed)),
     number,
-    compartmentId: getCompartmentId(code),
     productType,
     species: pickItem(compartment.species, seed, 4),
     materialType: getMaterialType(productType, seed),
     qualityClass: pickItem(['I', 'II', 'II', 'III'], seed, 5),
-    ...(productType === 'log'
-      ? measureLogs(seed)
-      : measureStackedWood(productType, context.m3PerSter[productType], seed)),
     position: {
       ...toCoordinates(getRoadsidePoint(code, (index + 0.5) / stackCount)),
       accuracyM: pickInteger([3, 9], seed, 6),
     },
     note: NOTES[number] ?? '',
+  };
+}
+
+/** Spreads a compartment's stacks over its days of work. Stacks of one day are minutes apart. */
+function calculateDaysAgo(
+  { stackCount, stackingDaysAgo }: WorkedCompartment,
+  index: number,
+): number {
+  const [firstDaysAgo, lastDaysAgo] = stackingDaysAgo;
+  const daysSinceFirst = ((firstDaysAgo - lastDaysAgo) * index) / (stackCount - 1);
+  return Math.round(firstDaysAgo - daysSinceFirst) + (stackCount - index) * STACK_INTERVAL_DAYS;
+}
+
+function createStack(context: SeedContext, compartment: WorkedCompartment, index: number): Stack {
+  const values = generateFormValues(compartment, index);
+  const measurement = measureStack(values, context.m3PerSter);
+  if (!measurement) throw new Error(`Demo stack ${values.number} has an invalid dimension.`);
+  return {
+    ...createMetadata(context, {
+      id: getDemoId(`stack ${values.number}`),
+      author: index % 3 === 1 ? 'member' : 'owner',
+      daysAgo: calculateDaysAgo(compartment, index),
+    }),
+    ...createStackFields(values, measurement, getCompartmentId(compartment.code)),
   };
 }
 
