@@ -3,7 +3,7 @@ import { Directory, File } from 'expo-file-system';
 import { deviceFiles } from './deviceFiles';
 
 // jest-expo runs expo-file-system's JavaScript against the package's in-memory native module.
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 afterEach(async () => {
   jest.restoreAllMocks();

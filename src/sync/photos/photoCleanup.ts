@@ -14,8 +14,9 @@ function isDeletionSynced(record?: RecordMetadata & { syncState: SyncState }): b
   return record !== undefined && record.deleted && record.syncState === 'synced';
 }
 
-function getVersionKey(photo: Photo): string {
-  return `${photo.id}@${photo.updatedAt}`;
+/** `updatedAt` alone is not unique, since sync clamps it to the server's time. */
+function getVersionKey({ id, updatedAt, deleted }: Photo): string {
+  return `${id} ${updatedAt} ${deleted}`;
 }
 
 export function createPhotoCleanup(context: PhotoContext): PhotoCleanup {
