@@ -1,13 +1,8 @@
-import { screen } from '@testing-library/react-native';
-import { setTimeout } from 'node:timers/promises';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { runAndSettle } from './renderApp';
-
-const POLL_INTERVAL_MS = 30;
-
-/** Renders each step of a running export, until the export has ended. */
-export async function waitForExport(): Promise<void> {
-  while (screen.queryByLabelText('Export progress')) {
-    await runAndSettle(() => setTimeout(POLL_INTERVAL_MS));
-  }
+/** Resolves when no export is running. */
+export function waitForExport(): Promise<void> {
+  return waitFor(() => {
+    if (screen.queryByLabelText('Export progress')) throw new Error('The export is still running');
+  });
 }

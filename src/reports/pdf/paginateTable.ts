@@ -2,7 +2,7 @@ import type { ReportTable } from '../reportTable';
 import { type Block, joinBlocks } from './pageLayout';
 import { createDataRow, createGroupTitleRow, createTotalRow, type PageColumn } from './tableRows';
 
-export interface PageHeights {
+interface PageHeights {
   /** The height available to rows on the first page, and on each later one. */
   firstPage: number;
   laterPage: number;

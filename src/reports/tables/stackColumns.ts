@@ -29,7 +29,7 @@ export const SPECIES_COLUMN: Column<'species'> = {
   getValue: ({ species }) => species,
 };
 
-export const MATERIAL_COLUMN: Column<'materialType'> = {
+const MATERIAL_COLUMN: Column<'materialType'> = {
   title: 'Material',
   type: 'text',
   pdfWidth: 66,

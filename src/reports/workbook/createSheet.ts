@@ -19,6 +19,7 @@ export const HEADING_ROW_NUMBER = 5;
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
+const TITLE_HEIGHT_PT = 26;
 const MAX_COLUMN_WIDTH = 50;
 const FILTER_BUTTON_WIDTH = 4;
 const CELL_PADDING = 2;
@@ -127,6 +128,7 @@ export function createSheet(report: Report, table: ReportTable): WorkSheet {
     '!cols': columns.map((column, index) => ({
       wch: calculateColumnWidth(column, index, dataRows),
     })),
+    '!rows': [{ hpt: TITLE_HEIGHT_PT }],
     '!margins': { left: 0.4, right: 0.4, top: 0.5, bottom: 0.6, header: 0.3, footer: 0.3 },
   });
 }
