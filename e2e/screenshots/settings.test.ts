@@ -1,3 +1,4 @@
+import { getBucketKey, getCheckpointKey } from '@/store/recordStore/storageKeys';
 import { EMULATOR_PORTS } from '@dev/backend/emulatorConfig';
 import { DEMO_ACCOUNTS } from '@dev/demo/demoAccounts';
 import { createDemoRecords } from '@dev/demo/records/createDemoRecords';
@@ -103,15 +104,15 @@ test('a damaged phone, its restore, and removal from the team', async () => {
   const { member, team } = await createTestTeam(createDemoRecords);
   const page = await openApp({ account: member });
   await page.getByLabel('Sync status: Up to date').first().waitFor();
-  await page.evaluate(async (teamId) => {
-    const { storage } = window.preview.services;
-    const keys = (await storage.getAllKeys()).filter((key) => key.includes(teamId));
-    await storage.setItem(
-      keys.find((key) => key.includes('/stacks/')),
-      '[{"id',
-    );
-    await storage.removeItem(keys.find((key) => key.endsWith('/syncCheckpoint')));
-  }, team.id);
+  const scope = { userId: member.id, teamId: team.id };
+  const damagedEntries = [
+    [getBucketKey({ ...scope, collection: 'stacks', bucketName: '00' }), '[{"id'],
+    [getCheckpointKey(scope), ''],
+  ];
+  await page.evaluate(
+    (entries) => window.preview.services.storage.multiSet(entries),
+    damagedEntries,
+  );
   const heldRoutes = [];
   await page.route(new RegExp(`:${EMULATOR_PORTS.firestore}/.*runQuery`), (route) =>
     route.request().postData()?.includes('"shipments"') ? heldRoutes.push(route) : route.fallback(),
@@ -123,7 +124,7 @@ test('a damaged phone, its restore, and removal from the team', async () => {
   await captureScreenshot(page, 'settings-notice-restoring');
 
   await page.evaluate(() => {
-    window.preview.services.teamApi.getTeam = async () => null;
+    window.preview.services.teamApi.getTeam = () => Promise.resolve(null);
   });
   await pressButton(page, 'Sync status: Restoring');
   await captureScreenshot(page, 'settings-sync-restoring');

@@ -9,13 +9,20 @@ const ONE_WAY_LATENCY_MS = 50;
 const DEVICE_ROLES = ['owner', 'owner', 'member', 'member'];
 
 const stepArbitrary = fc.record({
-  action: fc.constantFrom(
-    ...['create', 'edit', 'edit', 'edit', 'delete'],
-    ...['toggleNetwork', 'loseResponses', 'restart', 'setClock', 'syncNow'],
+  action: fc.oneof(
+    fc.constantFrom('create', 'edit', 'edit', 'edit', 'delete'),
+    fc.constantFrom('toggleNetwork', 'loseResponses', 'restart', 'setClock', 'syncNow'),
   ),
+  // The next step falls before the cycle's push, within it, within its pull, or after it.
+  delayMs: fc.constantFrom(1, 120, 120, 220, 700),
+});
+
+/** Quick steps on one device and one record, which is what provokes races, and then a pause. */
+const burstArbitrary = fc.record({
   deviceIndex: fc.nat(DEVICE_ROLES.length - 1),
   choice: fc.nat(),
-  delayMs: fc.constantFrom(1, 60, 260, 700, 6_000, 70_000),
+  steps: fc.array(stepArbitrary, { minLength: 1, maxLength: 6 }),
+  pauseMs: fc.constantFrom(1, 6_000, 6_000, 70_000),
 });
 
 /** Adds latency, so that steps interleave with cycles, and loses responses on request. */
@@ -77,13 +84,17 @@ async function runStep(phone, { action, choice }, note, history) {
   }
 }
 
-async function runScenario(steps) {
+async function runScenario(bursts) {
   const team = createSyncTeam();
   const phones = await Promise.all(DEVICE_ROLES.map((role) => startPhone(team, role)));
   const history = { createdIds: [], replacedNotes: new Set(), deletedIds: new Set() };
-  for (const [stepIndex, step] of steps.entries()) {
-    await runStep(phones[step.deviceIndex], step, String(stepIndex), history);
-    await team.clock.advance(step.delayMs);
+  let stepCount = 0;
+  for (const { deviceIndex, choice, steps, pauseMs } of bursts) {
+    for (const { action, delayMs } of steps) {
+      await runStep(phones[deviceIndex], { action, choice }, String(stepCount++), history);
+      await team.clock.advance(delayMs);
+    }
+    await team.clock.advance(pauseMs);
   }
   for (const phone of phones) {
     phone.lostResponseCount = 0;
@@ -95,9 +106,9 @@ async function runScenario(steps) {
 
 test('all devices converge and lose no saved record, whatever fails', async () => {
   const property = fc.asyncProperty(
-    fc.array(stepArbitrary, { maxLength: 80, size: 'max' }),
-    async (steps) => {
-      const { serverStacks, phones, history } = await runScenario(steps);
+    fc.array(burstArbitrary, { maxLength: 20, size: 'max' }),
+    async (bursts) => {
+      const { serverStacks, phones, history } = await runScenario(bursts);
 
       expect(serverStacks.map(({ id }) => id).sort()).toEqual(history.createdIds.sort());
       for (const stack of serverStacks) {

@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from '@/domain/memoize';
-import type { CollectionName, LocalRecord } from '@/domain/records';
+import type { CollectionName, LocalRecord, RecordMetadata, SyncState } from '@/domain/records';
 import type { RecordCollection } from '@/store/recordStoreTypes';
 
 import { getBucketName } from './storageKeys';
@@ -10,18 +10,21 @@ export type Bucket<C extends CollectionName> = ReadonlyMap<string, LocalRecord<C
 /** Buckets by name. */
 export type Buckets<C extends CollectionName> = ReadonlyMap<string, Bucket<C>>;
 
-type BucketLists = Record<'all' | 'active' | 'unsynced', LocalRecord<CollectionName>[]>;
+type StoredRecord = RecordMetadata & { syncState: SyncState };
+type BucketLists = Record<'all' | 'active' | 'unsynced', StoredRecord[]>;
 
-const NO_RECORDS: readonly LocalRecord<CollectionName>[] = [];
+const NO_RECORDS: readonly StoredRecord[] = [];
 
-const getBucketLists = memoizeByIdentity((bucket: Bucket<CollectionName>): BucketLists => {
-  const all = [...bucket.values()];
-  return {
-    all,
-    active: all.filter(({ deleted }) => !deleted),
-    unsynced: all.filter(({ syncState }) => syncState !== 'synced'),
-  };
-});
+const getBucketLists = memoizeByIdentity(
+  (bucket: ReadonlyMap<string, StoredRecord>): BucketLists => {
+    const all = [...bucket.values()];
+    return {
+      all,
+      active: all.filter(({ deleted }) => !deleted),
+      unsynced: all.filter(({ syncState }) => syncState !== 'synced'),
+    };
+  },
+);
 
 /** An immutable collection that shares its unchanged buckets with its previous version. */
 export class BucketedCollection<C extends CollectionName> implements RecordCollection<C> {
