@@ -19,10 +19,12 @@ export async function renderTallyTab({ records, role, speech }: TallyTabOptions 
     role,
     prepare(services, { backend, teamId, snapshot: { conversionFactors } }) {
       Object.assign(services.speech, speech);
-      const updatedAt = conversionFactors.updatedAt + 1;
-      backend.seedRecords(teamId, 'conversionFactors', [
-        { ...conversionFactors, updatedAt, volumePerTreeByClass: { 30: 0.6 } },
-      ]);
+      const editedFactors = {
+        ...conversionFactors,
+        updatedAt: conversionFactors.updatedAt + 1,
+        volumePerTreeByClass: { 30: 0.6 },
+      };
+      backend.seedRecords(teamId, 'conversionFactors', [editedFactors]);
     },
   });
   await pressControl('Tally');

@@ -41,6 +41,7 @@ test('tally list, counter and summary', async () => {
   await pressButton(page, 'Save');
   await captureScreenshot(page, 'tally-row-invalid');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
 
   await pressButton(page, 'Summary');
   await captureScreenshot(page, 'tally-summary');
@@ -83,8 +84,32 @@ test('first tally of a new team, offline', async () => {
   await enterText(page, 'Height', '24,5');
   await pressButton(page, 'Save');
   await captureScreenshot(page, 'tally-counter-long-names');
-  await pressButton(page, '22 cm has no factor');
+
+  await pressButton(page, 'Count by voice');
+  for (const transcript of ['oak 8', 'beech 60', 'black pine 200']) {
+    await speakTranscript(page, transcript);
+  }
+  await captureScreenshot(page, 'tally-counter-many-species');
+  await pressButton(page, 'Stop listening');
+  await page.evaluate(() => {
+    window.preview.services.speech.getAccess = async () => 'denied';
+  });
+  await pressButton(page, 'Count by voice');
+  await captureScreenshot(page, 'tally-counter-microphone-refused');
+  await pressButton(page, 'Summary');
+  await captureScreenshot(page, 'tally-summary-wide-range');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Compartment 1147b/);
+  await pressButton(page, 'Import from tally');
+  await captureScreenshot(page, 'production-no-factors');
+  await pressButton(page, 'Open tree volumes');
   await captureScreenshot(page, 'tally-tree-volumes-empty');
+  await enterText(page, 'Volume at 22 cm', '0.29');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Import from tally');
+  await captureScreenshot(page, 'production-incomplete-import');
 });
 
 test('production', async () => {

@@ -106,6 +106,15 @@ test('reports a failure and stops', async () => {
   expect(speech.activeRequest).toBeNull();
 });
 
+test('finishing ends command mode', async () => {
+  const { speech, controller, startListening } = await createController();
+  const { onProblem } = await startListening('command');
+  controller.finishListening();
+  await flushPromises();
+  expect(speech.activeRequest).toBeNull();
+  expect(onProblem).not.toHaveBeenCalled();
+});
+
 test('a second control takes over the microphone', async () => {
   const { startListening, emitTranscript } = await createController();
   const first = await startListening('value', 'length');

@@ -37,7 +37,7 @@ export interface VoiceController {
   connect(): Unsubscribe;
   /** Replaces any current listener, and asks for permission at first use. */
   startListening(request: ListeningRequest): Promise<void>;
-  /** Stops listening, and delivers what was said until now. */
+  /** Stops listening, and delivers what was said until now. A second call discards it. */
   finishListening(): void;
   /** Stops listening if `ownerId` is the listener, and discards what was said. */
   cancelListening(ownerId: string): void;
@@ -136,9 +136,9 @@ export function createVoiceController({
       if (problem !== null) request.onProblem(problem);
     },
     finishListening() {
+      if (!recognition || isFinishing) return setActiveRequest(null);
       isFinishing = true;
-      if (recognition) recognition.finish();
-      else setActiveRequest(null);
+      recognition.finish();
     },
     cancelListening(ownerId) {
       if (activeRequest?.ownerId === ownerId) setActiveRequest(null);

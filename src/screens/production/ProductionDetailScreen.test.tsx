@@ -46,6 +46,18 @@ test('production to date includes shipped stacks', async () => {
   expect(getLabelledFigure('Remaining')).toHaveTextContent('Remaining3.767 m³');
 });
 
+test('says when the source tally changed after the import', async () => {
+  const tallies = [{ ...TALLY, rows: [buildTallyRow({ count: 11 })] }];
+  await openProduction({ tallies, productionTargets: [TARGET] });
+  expect(screen.getByText('The tally changed after the import')).toBeOnTheScreen();
+});
+
+test('a target outlives its deleted tally', async () => {
+  await openProduction({ tallies: [{ ...TALLY, deleted: true }], productionTargets: [TARGET] });
+  expect(getLabelledFigure('Target')).toHaveTextContent('Target6.000 m³');
+  expect(screen.getByText(/tally since deleted/)).toBeOnTheScreen();
+});
+
 test('production above the target shows the excess', async () => {
   const stacks = [buildStack({ volumeM3: 7.5 })];
   await openProduction({ tallies: [TALLY], productionTargets: [TARGET], stacks });

@@ -41,11 +41,6 @@ const getStackGroups = createGroupsCache<'stacks'>();
 const getTallyGroups = createGroupsCache<'tallies'>();
 const getTargetGroups = createGroupsCache<'productionTargets'>();
 
-/** Returns the stacks that are not deleted, by the canonical id of their compartment. */
-export function useStacksByCompartment(): ReadonlyMap<string, readonly LocalRecord<'stacks'>[]> {
-  return getStackGroups(useCompartments())(useRecords('stacks'));
-}
-
 export function useProduction(compartmentId: string): Production {
   const compartments = useCompartments();
   const canonicalId = compartments.getCanonicalId(compartmentId);
@@ -53,7 +48,7 @@ export function useProduction(compartmentId: string): Production {
   const targets = useRecords('productionTargets');
   const { volumePerTreeByClass } = useConversionFactors();
 
-  const stacks = useStacksByCompartment().get(canonicalId) ?? NO_RECORDS;
+  const stacks = getStackGroups(compartments)(useRecords('stacks')).get(canonicalId) ?? NO_RECORDS;
   const producedM3 = sumVolumes(stacks, ({ volumeM3 }) => volumeM3);
   const latestTally = findLatestTally(
     getTallyGroups(compartments)(tallies.listActive()).get(canonicalId) ?? NO_RECORDS,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Figure } from '@/components/Figure';
@@ -12,7 +12,12 @@ import { summarizeRows } from '@/domain/tally/tallyTotals';
 import { useCompartments } from '@/hooks/useCompartments';
 import { useConversionFactors } from '@/hooks/useConversionFactors';
 
-export function TallyCard({ tally }: { tally: LocalRecord<'tallies'> }): ReactElement {
+/** Memoized, because the list stays mounted under the editor, where every tap changes a tally. */
+export const TallyCard = memo(function TallyCard({
+  tally,
+}: {
+  tally: LocalRecord<'tallies'>;
+}): ReactElement {
   const navigation = useNavigation();
   const compartmentCode = useCompartments().getCode(tally.compartmentId);
   const totals = summarizeRows(tally.rows, useConversionFactors().volumePerTreeByClass);
@@ -36,4 +41,4 @@ export function TallyCard({ tally }: { tally: LocalRecord<'tallies'> }): ReactEl
       )}
     </ListCard>
   );
-}
+});

@@ -77,6 +77,14 @@ test('a typed count that is not a whole number is refused', async () => {
   expect(screen.getByText('Enter a whole number, 0 or more')).toBeOnTheScreen();
 });
 
+test('closing the sheet with a typed count asks first', async () => {
+  await openTally();
+  await pressControl('Pine 30 cm: 10');
+  await enterText('Trees', '25');
+  await pressControl('Close');
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('the total says how many trees with no factor it leaves out', async () => {
   await openTally();
   await pressControl('Add Pine 32 cm');

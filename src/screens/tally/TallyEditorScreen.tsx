@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
   // Leaves room for a three-digit compartment on a 360-point screen.
   summaryButton: { marginLeft: -SPACING.md },
   treeCount: { flexGrow: 1 },
-  sheet: { gap: 0, backgroundColor: COLORS.background },
+  sheet: { gap: SPACING.sm, backgroundColor: COLORS.background },
   sheetBody: { marginHorizontal: -SCREEN_MARGIN },
 });

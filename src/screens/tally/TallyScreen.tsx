@@ -95,7 +95,7 @@ export function TallyScreen(): ReactElement {
               unit={treeCount === 1 ? 'tree' : 'trees'}
             />
           ) : (
-            <ProductionFigure compartments={standingCompartments} />
+            <ProductionFigure />
           )}
           <SyncSummaryTag />
         </HeaderWell>

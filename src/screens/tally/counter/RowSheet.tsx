@@ -14,7 +14,8 @@ import {
   ROW_FORM_SCHEMA,
   type RowValues,
 } from '@/domain/tally/rowForm';
-import { useToast } from '@/hooks/useFeedback';
+import { useConfirm, useToast } from '@/hooks/useFeedback';
+import { DISCARD_CONFIRMATION } from '@/hooks/useUnsavedChangesPrompt';
 
 import { formatRowName } from './counterStatus';
 
@@ -27,6 +28,7 @@ interface RowSheetProps {
 /** Takes a typed count and an optional height for one species and class. */
 export function RowSheet({ row, onSave, onClose }: RowSheetProps): ReactElement {
   const toast = useToast();
+  const confirm = useConfirm();
   const heightInput = useRef<TextInput>(null);
   const form = useFormik({
     initialValues: createRowForm(row),
@@ -40,8 +42,13 @@ export function RowSheet({ row, onSave, onClose }: RowSheetProps): ReactElement 
       }
     },
   });
+
+  async function requestClose(): Promise<void> {
+    if (!form.dirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
+  }
+
   return (
-    <Sheet title={formatRowName(row)} isVisible onClose={onClose}>
+    <Sheet title={formatRowName(row)} isVisible onClose={() => void requestClose()}>
       <View style={styles.fields}>
         <TextField
           {...getFieldProps(form, 'count')}
