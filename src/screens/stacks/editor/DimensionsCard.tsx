@@ -38,7 +38,6 @@ export function DimensionsCard({ form }: { form: StackForm }): ReactElement {
               form={form}
               name={name}
               label={label}
-              placeholder="m"
               input={{ kind: 'number', unit: 'm' }}
               enterKeyHint={isLast ? 'done' : 'next'}
               blurOnSubmit={isLast}
