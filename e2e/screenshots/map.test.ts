@@ -1,9 +1,10 @@
 import { DEMO_ACCOUNTS } from '@dev/demo/demoAccounts';
 import { DEMO_USER_POSITION } from '@dev/demo/district/userPosition';
+import { createDemoRecords } from '@dev/demo/records/createDemoRecords';
 import { resolveProjectPath } from '@dev/launcher/projectPaths';
 
 import { findText, openApp } from '../support/app';
-import { chooseLayerFile, jumpTo, openMapTab, waitForIdleMap } from '../support/map';
+import { chooseLayerFile, jumpTo, openMapTab, pressMap, waitForIdleMap } from '../support/map';
 import { captureScreenshot } from '../support/screenshots';
 import { createTestTeam } from '../support/testTeams';
 import { pressButton } from '../support/userActions';
@@ -24,7 +25,7 @@ test('map and panels', async () => {
   await openMapTab(page);
   await findText(page, /You are in/).waitFor();
   await captureMap(page, 'map-overview');
-  await jumpTo(page, DEMO_USER_POSITION, 14.6);
+  await jumpTo(page, DEMO_USER_POSITION, 15);
   await captureMap(page, 'map-close');
   await pressButton(page, /You are in/);
   await findText(page, 'Perimeter').waitFor();
@@ -39,6 +40,22 @@ test('map and panels', async () => {
   await pressButton(page, 'Features');
   await findText(page, /\d+ features/).waitFor();
   await captureScreenshot(page, 'map-feature-list');
+});
+
+test('overlapping markers', async () => {
+  const landing = { ...DEMO_USER_POSITION, lat: DEMO_USER_POSITION.lat + 0.0008 };
+  const { owner } = await createTestTeam((context) => {
+    const { compartments, stacks } = createDemoRecords(context);
+    const moveToLanding = (stack, index) => (index < 3 ? { ...stack, position: landing } : stack);
+    return { compartments, stacks: stacks.map(moveToLanding) };
+  });
+  const page = await openApp({ account: owner, hasDemoLayers: true });
+  await findText(page, /^[A-F]-\d+$/).waitFor();
+  await openMapTab(page);
+  await jumpTo(page, landing, 15.2);
+  await pressMap(page, landing);
+  await findText(page, '3 at this spot').waitFor();
+  await captureMap(page, 'map-overlapping-markers');
 });
 
 test('layer dialogs', async () => {

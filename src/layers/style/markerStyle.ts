@@ -22,11 +22,8 @@ export const MARKER_LAYER_IDS = {
 
 export const MARKER_RADIUS = 11;
 
-/** From this zoom on, every stack has its own marker. */
-export const UNCLUSTERED_ZOOM = 16;
-
-const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 28, clusterMaxZoom: UNCLUSTERED_ZOOM - 1 };
-const CAPTION_MIN_ZOOM = 14.5;
+const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 26, clusterMaxZoom: 14 };
+const CAPTION_MIN_ZOOM = 14;
 const SHIPPED_OPACITY = 0.45;
 const FLAG_GLYPH = '\uF310';
 const CLUSTER_SIZE: Expression = ['get', 'point_count'];
@@ -56,12 +53,27 @@ const STACK_LAYERS: StyleLayer[] = [
     source: 'stacks',
     type: 'circle',
     filter: ['!', IS_CLUSTER],
+    layout: { 'circle-sort-key': ['get', 'order'] },
     paint: {
       ...MARKER_OUTLINE,
       'circle-radius': MARKER_RADIUS,
       'circle-color': ['get', 'color'],
       'circle-opacity': ['get', 'opacity'],
     },
+  },
+  {
+    id: 'stack-initials',
+    source: 'stack-labels',
+    type: 'symbol',
+    filter: ['!', IS_CLUSTER],
+    layout: {
+      ...createTextLayout(['get', 'initial'], 13),
+      // Of markers that overlap, only the top one shows its initial.
+      'symbol-sort-key': ['-', 0, ['get', 'order']],
+      'text-line-height': 1,
+      'text-padding': 1,
+    },
+    paint: { 'text-color': COLORS.onPrimary },
   },
   {
     id: MARKER_LAYER_IDS.clusters,
@@ -75,14 +87,12 @@ const STACK_LAYERS: StyleLayer[] = [
     },
   },
   {
-    id: 'stack-symbols',
+    id: 'stack-cluster-sizes',
     source: 'stack-labels',
     type: 'symbol',
+    filter: IS_CLUSTER,
     layout: {
-      ...createTextLayout(
-        ['to-string', ['coalesce', ['get', 'point_count_abbreviated'], ['get', 'initial']]],
-        13,
-      ),
+      ...createTextLayout(['to-string', ['get', 'point_count_abbreviated']], 13),
       'text-allow-overlap': true,
       'text-padding': 4,
     },
@@ -111,6 +121,7 @@ const FIELD_POINT_LAYERS: StyleLayer[] = [
       'text-field': FLAG_GLYPH,
       'text-font': [MAP_FONTS.icons],
       'text-size': 13,
+      'text-offset': [0.04, 0.14],
       'text-allow-overlap': true,
       'text-padding': 4,
     },
@@ -122,11 +133,12 @@ function createStackPoints(
   stacks: readonly Stack[],
   isShipped: (stackId: string) => boolean,
 ): FeatureCollection {
-  const points = stacks.flatMap(({ id, number, productType, position }) => {
+  const points = stacks.flatMap(({ id, number, productType, position }, order) => {
     if (!position) return [];
     return createPointFeature(position, {
       collection: 'stacks',
       id,
+      order,
       caption: number,
       initial: PRODUCT_LABELS[productType].charAt(0),
       color: PRODUCT_COLORS[productType],

@@ -8,7 +8,6 @@ import { useLayers, useLayerSelector } from '@/hooks/useLayers';
 import { useServices } from '@/hooks/useServices';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { CLOSE_ZOOM, type Viewport } from '@/layers/style/mapCamera';
-import { UNCLUSTERED_ZOOM } from '@/layers/style/markerStyle';
 
 import { ImportOutcomePanel, needsAttention } from './import/ImportOutcomePanel';
 import { MapControls } from './MapControls';
@@ -39,7 +38,7 @@ export function MapContent({ viewport }: { viewport: Viewport }): ReactElement {
 
   useRouteCenter((center) => {
     setPanel(null);
-    cameraControls.centerOn(center, UNCLUSTERED_ZOOM);
+    cameraControls.centerOn(center, CLOSE_ZOOM);
   });
 
   useEffect(() => {

@@ -36,7 +36,7 @@ export function ImportOutcomePanel(props: ImportOutcomePanelProps): ReactElement
     case 'nameConflict':
       return (
         <MapPanel
-          title="You have this layer already"
+          title="Layer already exists"
           subtitle={importState.fileName}
           leading={<IconTile icon="copy-outline" tone="amber" />}
           onClose={cancelImport}

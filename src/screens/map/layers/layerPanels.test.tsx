@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createExternalFile } from '@dev/convertLayer/createExternalFile';
 import { buildKml, buildPlacemark, LINE } from '@dev/testing/kmlBuilders';
@@ -152,3 +153,12 @@ test('a layer whose files are lost is listed, and can be removed', async () => {
   await pressControl('Remove');
   expect(screen.getByText('No layers yet')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button returns from a layer’s settings to the list', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openPlanSettings();
+    await runAndSettle(addListener.mock.lastCall[1]);
+    expect(screen.getByRole('heading', { name: 'Layers' })).toBeOnTheScreen();
+  });
+}

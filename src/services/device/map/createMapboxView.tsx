@@ -1,7 +1,8 @@
 import { MapView, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import type { Feature, Point } from 'geojson';
 import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import type { Coordinates } from '@/domain/records';
@@ -55,6 +56,7 @@ export function createMapboxView(accessToken: string): ComponentType<MapViewProp
 
   return function MapboxView(props: MapViewProps): ReactElement {
     const { mapStyle, camera, isInteractive, ornamentInsets = NO_INSETS } = props;
+    const safeArea = useSafeAreaInsets();
     const mapRef = useRef<MapView>(null);
     const [isPrepared, setIsPrepared] = useState(false);
 
@@ -64,6 +66,8 @@ export function createMapboxView(accessToken: string): ComponentType<MapViewProp
     }, []);
 
     if (!isPrepared) return <View style={styles.map} />;
+    // iOS measures ornament positions from the safe area, and Android from the view's edge.
+    const originTop = isInteractive && Platform.OS === 'ios' ? safeArea.top : 0;
     const bottom = ornamentInsets.bottom + SPACING.sm;
     return (
       <MapView
@@ -79,9 +83,9 @@ export function createMapboxView(accessToken: string): ComponentType<MapViewProp
         pitchEnabled={false}
         scaleBarEnabled={isInteractive}
         scaleBarUnits="metric"
-        scaleBarPosition={{ top: ornamentInsets.top, left: SCREEN_MARGIN }}
+        scaleBarPosition={{ top: ornamentInsets.top - originTop, left: SCREEN_MARGIN }}
         compassEnabled={isInteractive}
-        compassPosition={{ top: ornamentInsets.compassTop, right: SCREEN_MARGIN }}
+        compassPosition={{ top: ornamentInsets.compassTop - originTop, right: SCREEN_MARGIN }}
         logoPosition={{ bottom, left: SCREEN_MARGIN }}
         attributionPosition={{ bottom, left: SCREEN_MARGIN + LOGO_WIDTH }}
         onPress={(feature) => props.onPress?.(createMapPress(mapRef.current!, feature))}
