@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { EmptyState, LoadingState } from '@/components/EmptyState';
 import { HeaderFigure, HeaderWell } from '@/components/HeaderWell';
+import { Notice } from '@/components/Notice';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SyncNotice } from '@/components/sync/SyncNotice';
@@ -13,9 +14,9 @@ import { useReportSource } from '@/hooks/useReportSource';
 import { useServices } from '@/hooks/useServices';
 import { useIsRestoring } from '@/hooks/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
+import { useValueWhileFocused } from '@/hooks/useValueWhileFocused';
 import { createReport, type ReportType } from '@/reports/createReport';
 import { createReportPreview } from '@/reports/reportPreview';
-import { useValueWhileFocused } from '@/screens/map/useValueWhileFocused';
 
 import { ExportBar } from './ExportBar';
 import { type FilterSelection, getSelectedRange, ReportFilters } from './ReportFilters';
@@ -72,21 +73,21 @@ export function ReportsScreen(): ReactElement {
     }
     if (isRestoring) return <LoadingState message="Downloading your team’s records…" />;
     const recordName = type === 'shipments' ? 'shipment' : 'stack';
-    const isFiltered = selection.period !== null || selection.compartmentId !== null;
+    if (selection.period === null && selection.compartmentId === null) {
+      return (
+        <EmptyState
+          icon="document-text-outline"
+          title="Nothing to export"
+          message={`Record a ${recordName}, and it appears here.`}
+        />
+      );
+    }
     return (
-      <EmptyState
-        icon="document-text-outline"
+      <Notice
+        tone="amber"
         title="Nothing to export"
-        message={
-          isFiltered
-            ? `No ${recordName} matches these filters.`
-            : `Record a ${recordName}, and it appears here.`
-        }
-        action={
-          isFiltered
-            ? { label: 'Clear filters', onPress: () => changeSelection(NO_FILTERS) }
-            : undefined
-        }
+        message={`No ${recordName} matches these filters.`}
+        action={{ label: 'Clear filters', onPress: () => changeSelection(NO_FILTERS) }}
       />
     );
   }

@@ -14,7 +14,7 @@ export function OtherShipmentText({
   if (!shipment) return null;
   return (
     <AppText variant="secondary" color={TONES.red.foreground} numberOfLines={3}>
-      Already on {shipment.plate}, {formatCalendarDay(shipment.date)}
+      {`Already on ${shipment.plate}\n${formatCalendarDay(shipment.date)}`}
     </AppText>
   );
 }
