@@ -1,8 +1,7 @@
-import type { LocalRecord, Photo, RecordMetadata, SyncState } from '@/domain/records';
+import type { CollectionName, LocalRecord, Photo } from '@/domain/records';
 import { isServiceError } from '@/services/serviceError';
 
 import { getPhotoDirectory, getPhotoPath, type PhotoContext } from './photoContext';
-import { getSubjectRecord } from './photoRecords';
 
 export interface PhotoCleanup {
   /** Removes the files of deleted photos, and deletes the user's photos of deleted records. */
@@ -10,8 +9,12 @@ export interface PhotoCleanup {
 }
 
 /** A deletion that is still pending can lose to a later edit, so it must not remove files. */
-function isDeletionSynced(record?: RecordMetadata & { syncState: SyncState }): boolean {
-  return record !== undefined && record.deleted && record.syncState === 'synced';
+function isDeletionSynced(record: LocalRecord<CollectionName>): boolean {
+  return record.deleted && record.syncState === 'synced';
+}
+
+function listSyncedDeletionIds(records: readonly LocalRecord<CollectionName>[]): string[] {
+  return records.filter(isDeletionSynced).map(({ id }) => id);
 }
 
 /** `updatedAt` alone is not unique, since sync clamps it to the server's time. */
@@ -53,11 +56,15 @@ export function createPhotoCleanup(context: PhotoContext): PhotoCleanup {
   }
 
   function listObsoletePhotos(): LocalRecord<'photos'>[] {
-    const collections = records.state.getState();
-    return collections.photos
+    const { stacks, fieldPoints, photos } = records.state.getState();
+    // This runs after every save of a stack, so it avoids a record look-up per photo.
+    const deletedRecordIds = new Set(
+      [stacks, fieldPoints].flatMap((collection) => listSyncedDeletionIds(collection.listAll())),
+    );
+    return photos
       .listAll()
       .filter((photo) =>
-        isDeletionSynced(photo.deleted ? photo : getSubjectRecord(collections, photo)),
+        photo.deleted ? isDeletionSynced(photo) : deletedRecordIds.has(photo.recordId),
       );
   }
 

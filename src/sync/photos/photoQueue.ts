@@ -13,6 +13,7 @@ import { createPhotoFiles, type PhotoFiles } from './photoFiles';
 import { listPendingUploads, type UploadErrors } from './photoRecords';
 
 const RETRY_DELAY_MS = 60_000;
+const OBSERVED_COLLECTIONS = ['photos', 'stacks', 'fieldPoints'] as const;
 
 interface PhotoQueueState {
   uploadingPhotoId: string | null;
@@ -100,7 +101,10 @@ export function createPhotoQueue(context: PhotoContext): PhotoQueue {
     start() {
       isStarted = true;
       subscriptions = [
-        records.state.subscribe(() => void processQueue()),
+        records.state.subscribe((current, previous) => {
+          if (OBSERVED_COLLECTIONS.some((name) => current[name] !== previous[name]))
+            void processQueue();
+        }),
         services.connectivity.subscribeToNetwork((isNetworkOnline) => {
           isOnline = isNetworkOnline;
           retryFailed();

@@ -14,7 +14,7 @@ export function getUploadState(photo: Photo, uploadErrors: UploadErrors): Upload
   return uploadErrors.has(photo.id) ? 'failed' : 'queued';
 }
 
-export function getSubjectRecord(
+function getSubjectRecord(
   collections: RecordCollections,
   { recordType, recordId }: PhotoSubject,
 ): LocalRecord<'stacks' | 'fieldPoints'> | undefined {
