@@ -8,7 +8,7 @@ import type { LocationAccess } from '@/services/location';
 const TARGET_ACCURACY_M = 10;
 const CAPTURE_TIMEOUT_MS = 30_000;
 
-export type CaptureStatus = 'idle' | 'capturing' | 'timedOut' | 'refused';
+type CaptureStatus = 'idle' | 'capturing' | 'timedOut' | 'refused';
 
 interface CaptureHandlers {
   /** Receives the first fix and each better one, so that the record can be saved at any time. */

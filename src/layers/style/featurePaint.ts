@@ -15,7 +15,7 @@ export interface StrokePaint {
   width: number;
 }
 
-export interface FeaturePaint {
+interface FeaturePaint {
   fill: { color: string; opacity: number };
   outline: StrokePaint;
   line: StrokePaint;

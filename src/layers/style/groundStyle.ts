@@ -6,7 +6,7 @@ import { buildLabelStyle, buildShapeStyle } from './importedLayerStyle';
 import { buildSelectionStyle } from './selectionStyle';
 import { mergeStyles } from './styleParts';
 
-export interface GroundContent {
+interface GroundContent {
   baseMap: BaseMap;
   /** The first layer is drawn on top. */
   layers: readonly Layer[];

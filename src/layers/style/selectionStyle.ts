@@ -4,7 +4,7 @@ import type { MapStyle } from '@/services/mapView';
 import { MAP_COLORS } from './mapColors';
 import { createCollection, matchGeometry, ROUND_LINE_LAYOUT } from './styleParts';
 
-export const SELECTION_SOURCE_ID = 'selection';
+const SELECTION_SOURCE_ID = 'selection';
 
 /** Highlights `geometries` from a source of their own, so that no layer's tiles are rebuilt. */
 export function buildSelectionStyle(geometries: readonly FeatureGeometry[]): MapStyle {

@@ -5,7 +5,7 @@ import { getMetresPerPoint } from './mapCamera';
 import { MAP_COLORS } from './mapColors';
 import { createCollection, createPointFeature } from './styleParts';
 
-export const USER_POSITION_SOURCE_ID = 'user-position';
+const USER_POSITION_SOURCE_ID = 'user-position';
 
 /** Larger than any marker, so that the position shows when the user stands at a stack. */
 const HALO_RADIUS = 24;

@@ -25,7 +25,7 @@ export interface SelectedFeature {
   feature: LayerFeature;
 }
 
-export type PressTarget =
+type PressTarget =
   | { type: 'cluster'; coordinates: Coordinates }
   /** More than one marker means that they overlap too much to be tapped singly. */
   | { type: 'markers'; markers: MarkerReference[] }
