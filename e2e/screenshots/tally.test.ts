@@ -92,7 +92,7 @@ test('first tally of a new team, offline', async () => {
   await captureScreenshot(page, 'tally-counter-many-species');
   await pressButton(page, 'Stop listening');
   await page.evaluate(() => {
-    window.preview.services.speech.getAccess = async () => 'denied';
+    window.preview.services.speech.getAccess = () => Promise.resolve('denied');
   });
   await pressButton(page, 'Count by voice');
   await captureScreenshot(page, 'tally-counter-microphone-refused');

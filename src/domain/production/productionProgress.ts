@@ -1,6 +1,5 @@
 import Big from 'big.js';
 
-import type { CompartmentIndex } from '../compartments';
 import { PRODUCT_TYPES, type ProductType, type Stack } from '../records';
 import { getStackStatus, type StackAssignments, type StackStatus } from '../shipments';
 import { sumVolumes } from '../volume';
@@ -19,21 +18,6 @@ export interface ProductionBreakdown {
   /** Only products that have stacks. */
   byProduct: (VolumeTotals & { productType: ProductType })[];
   byStatus: Record<StackStatus, VolumeTotals>;
-}
-
-/** Groups `records` by the canonical id of their compartment. */
-export function groupByCompartment<T extends { compartmentId: string }>(
-  records: readonly T[],
-  compartments: CompartmentIndex,
-): ReadonlyMap<string, readonly T[]> {
-  const groups = new Map<string, T[]>();
-  for (const record of records) {
-    const compartmentId = compartments.getCanonicalId(record.compartmentId);
-    const group = groups.get(compartmentId);
-    if (group) group.push(record);
-    else groups.set(compartmentId, [record]);
-  }
-  return groups;
 }
 
 export function calculateProgress(producedM3: number, targetM3: number): ProductionProgress {

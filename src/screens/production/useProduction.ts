@@ -1,4 +1,4 @@
-import { groupByCompartment } from '@/domain/production/productionProgress';
+import { groupByCompartment } from '@/domain/groupByCompartment';
 import {
   findLatestTally,
   findLatestTarget,

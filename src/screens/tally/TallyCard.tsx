@@ -6,7 +6,7 @@ import { Figure } from '@/components/Figure';
 import { ListCard } from '@/components/ListCard';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { TONES } from '@/constants/theme';
-import { formatCount, formatDate, formatVolume, joinLabels } from '@/domain/format';
+import { formatCount, formatDate, formatNumber, formatVolume, joinLabels } from '@/domain/format';
 import type { LocalRecord } from '@/domain/records';
 import { summarizeRows } from '@/domain/tally/tallyTotals';
 import { useCompartments } from '@/hooks/useCompartments';
@@ -36,7 +36,7 @@ export const TallyCard = memo(function TallyCard({
     >
       {totals.excludedTreeCount > 0 && (
         <AppText variant="secondary" color={TONES.amber.foreground}>
-          {totals.excludedTreeCount} with no factor
+          {formatNumber(totals.excludedTreeCount)} with no factor
         </AppText>
       )}
     </ListCard>

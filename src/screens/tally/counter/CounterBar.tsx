@@ -14,6 +14,7 @@ import type { CounterStatus } from './counterStatus';
 import type { TallyCounterState } from './useTallyCounter';
 
 const VOICE_HINT: CounterStatus = { title: 'Tap + or speak', detail: 'Like “pine thirty-two”' };
+const LISTENING_HINT: CounterStatus = { ...VOICE_HINT, title: 'Say the next tree' };
 const TAP_HINT: CounterStatus = { title: 'Tap + for each tree', detail: 'Every tap is saved' };
 
 interface CounterBarProps {
@@ -25,6 +26,12 @@ export function CounterBar({ counter, microphone }: CounterBarProps): ReactEleme
   const { isAvailable, isListening } = microphone;
   const interimTranscript = useVoiceState((state) => state.interimTranscript);
   const status = counter.status ?? (isAvailable ? VOICE_HINT : TAP_HINT);
+
+  function startListening(): void {
+    counter.actions.showStatus(LISTENING_HINT);
+    microphone.start();
+  }
+
   return (
     <BottomBar>
       <View style={styles.row}>
@@ -34,7 +41,7 @@ export function CounterBar({ counter, microphone }: CounterBarProps): ReactEleme
             label={isListening ? 'Stop listening' : 'Count by voice'}
             size={TOUCH_TARGET.gloved}
             color={COLORS.onPrimary}
-            onPress={isListening ? microphone.finish : microphone.start}
+            onPress={isListening ? microphone.finish : startListening}
             style={isListening ? styles.listeningButton : styles.idleButton}
           />
         )}
@@ -48,8 +55,7 @@ export function CounterBar({ counter, microphone }: CounterBarProps): ReactEleme
             <AppText
               variant="rowTitle"
               color={status.isProblem ? TONES.amber.foreground : COLORS.text}
-              numberOfLines={status.row ? 1 : 2}
-              ellipsizeMode="middle"
+              numberOfLines={3}
             >
               {status.title}
             </AppText>

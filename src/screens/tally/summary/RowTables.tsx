@@ -5,7 +5,7 @@ import { DetailRow } from '@/components/DetailRow';
 import { Figure } from '@/components/Figure';
 import { MenuRow } from '@/components/MenuRow';
 import { Tag } from '@/components/Tag';
-import { formatCount, formatVolume, joinLabels } from '@/domain/format';
+import { formatCount, formatNumber, formatVolume, joinLabels } from '@/domain/format';
 import type { TallyRow } from '@/domain/records';
 import {
   calculateRowVolume,
@@ -32,7 +32,7 @@ function TotalsRow({ title, totals }: { title: string; totals: TallyTotals }): R
       title={title}
       subtitle={joinLabels(
         formatCount(treeCount, 'tree'),
-        excludedTreeCount > 0 && `${excludedTreeCount} left out`,
+        excludedTreeCount > 0 && `${formatNumber(excludedTreeCount)} left out`,
       )}
       accessory={<VolumeCell volumeM3={excludedTreeCount === treeCount ? null : volumeM3} />}
     />
