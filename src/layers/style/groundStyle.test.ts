@@ -145,6 +145,14 @@ test('a switched-off folder hides its overlays', () => {
   expect(findStyleLayer(layer, 'overlay-0')).toBeUndefined();
 });
 
+test.each([
+  [40, 0],
+  [15_000, 11],
+])('a district of %i polygons is labelled from zoom %i', (polygon, expectedZoom) => {
+  const content = { bounds: [31, 40, 31.5, 40.5], featureCounts: { polygon, line: 0, point: 0 } };
+  expect(findStyleLayer(buildLayer({ content }), 'labels').minzoom).toBe(expectedZoom);
+});
+
 test('a hidden layer adds nothing to the map', () => {
   expect(buildStyle(buildLayer({ settings: { isVisible: false } }))).toEqual(buildStyle());
 });

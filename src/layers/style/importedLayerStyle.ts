@@ -3,6 +3,7 @@ import type { FeatureKind, Layer } from '@/layers/layerTypes';
 import type { MapStyle, StyleLayer } from '@/services/mapView';
 
 import { resolveFeaturePaint, selectByStyle, type StrokePaint } from './featurePaint';
+import { getFittingZoom } from './mapCamera';
 import { getCasingColor, isLightColor } from './mapColors';
 import {
   createTextLayout,
@@ -14,6 +15,8 @@ import {
   type Expression,
 } from './styleParts';
 
+const MAX_ALWAYS_LABELLED_COUNT = 500;
+const MIN_LABELLED_FEATURE_SIZE = 20;
 const CASING_WIDTH = 1;
 const CASING_OPACITY = 0.7;
 const POINT_RADIUS: Expression = ['interpolate', ['linear'], ['zoom'], 6, 3, 14, 5.5];
@@ -129,6 +132,17 @@ export function buildShapeStyle(layer: Layer): MapStyle {
   ]);
 }
 
+/**
+ * Returns the zoom at which a large layer's features are far enough apart to label. Below it, one
+ * tile would lay out thousands of labels, to show a few that name nothing visible.
+ */
+function getLabelMinZoom({ content: { bounds, featureCounts } }: Layer): number {
+  const featureCount = featureCounts.polygon + featureCounts.line + featureCounts.point;
+  if (featureCount <= MAX_ALWAYS_LABELLED_COUNT) return 0;
+  const size = MIN_LABELLED_FEATURE_SIZE * Math.sqrt(featureCount);
+  return Math.floor(getFittingZoom(bounds, size, size));
+}
+
 /** Labels have their own source, because a glyph that fails to load hides its whole source. */
 export function buildLabelStyle(layer: Layer): MapStyle {
   const { labelKey } = layer.settings;
@@ -139,6 +153,7 @@ export function buildLabelStyle(layer: Layer): MapStyle {
     id,
     source: id,
     type: 'symbol',
+    minzoom: getLabelMinZoom(layer),
     filter: createFilter(layer, ['has', labelKey]),
     layout: {
       ...createTextLayout(['to-string', ['get', labelKey]], 12),

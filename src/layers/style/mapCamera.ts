@@ -42,17 +42,26 @@ export function centerCamera(target: Coordinates, zoom: number, viewport: Viewpo
   return { center: { lat: unprojectLatitude(y), lng: target.lng }, zoom };
 }
 
+/** Returns the zoom, up to `CLOSE_ZOOM`, at which `bounds` fill `width` or `height` points. */
+export function getFittingZoom(
+  [west, south, east, north]: Bounds,
+  width: number,
+  height: number,
+): number {
+  const boundsHeight = projectLatitude(south) - projectLatitude(north);
+  const worldSize = Math.min(width / ((east - west) / 360), height / boundsHeight);
+  return Math.max(0, Math.min(Math.log2(worldSize / WORLD_SIZE), CLOSE_ZOOM));
+}
+
 /** Returns the camera that fits `bounds` into the uncovered part of `viewport`. */
-export function fitCamera([west, south, east, north]: Bounds, viewport: Viewport): MapCamera {
-  const northY = projectLatitude(north);
-  const southY = projectLatitude(south);
+export function fitCamera(bounds: Bounds, viewport: Viewport): MapCamera {
+  const [west, south, east, north] = bounds;
   const uncoveredHeight = viewport.height - viewport.coveredTop - viewport.coveredBottom;
   const height = Math.max(uncoveredHeight - 2 * FIT_MARGIN, MIN_FIT_SIZE);
   const width = Math.max(viewport.width - 2 * FIT_MARGIN, MIN_FIT_SIZE);
-  const worldSize = Math.min(width / ((east - west) / 360), height / (southY - northY));
-  const zoom = Math.max(0, Math.min(Math.log2(worldSize / WORLD_SIZE), CLOSE_ZOOM));
-  const center = { lat: unprojectLatitude((northY + southY) / 2), lng: (west + east) / 2 };
-  return centerCamera(center, zoom, viewport);
+  const middleY = (projectLatitude(north) + projectLatitude(south)) / 2;
+  const center = { lat: unprojectLatitude(middleY), lng: (west + east) / 2 };
+  return centerCamera(center, getFittingZoom(bounds, width, height), viewport);
 }
 
 /** Returns the bounds of the non-null `positions`, or `null` if there are none. */
