@@ -11,16 +11,16 @@ import type { MapStyle, StyleSource } from '@/services/mapView';
 
 const GLYPHS_SCHEME = 'glyphs';
 
-let glyphArchive: Promise<JSZip> | undefined;
-
 async function loadGlyphArchive(): Promise<JSZip> {
   const response = await fetch(getGlyphArchiveAsset().uri);
   return JSZip.loadAsync(await response.arrayBuffer());
 }
 
+// Loaded at start, because the first map may open after the browser has gone offline.
+const glyphArchive = loadGlyphArchive();
+
 // Serves the phone's glyph files, so that the preview draws the same labels.
 addProtocol(GLYPHS_SCHEME, async ({ url }) => {
-  glyphArchive ??= loadGlyphArchive();
   const path = url.slice(`${GLYPHS_SCHEME}://`.length);
   const file = (await glyphArchive).file(path);
   if (!file) throw new Error(`The glyph archive has no entry "${path}".`);
