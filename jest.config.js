@@ -26,7 +26,6 @@ const NATIVE_PACKAGES = [
   '@?expo',
   '@react-navigation',
   '@rnmapbox',
-  '@shopify/flash-list',
 ];
 const DEVICE_SERVICE_TESTS = '<rootDir>/src/services/device/';
 

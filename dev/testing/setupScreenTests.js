@@ -17,13 +17,6 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
-// FlashList's own jestSetup replaces the component with an export that version 2.0 lacks.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
-}));
 
 // Under Node, @exodus/bytes expects a complete TextDecoder. Expo installs a UTF-8 one.
 globalThis.TextDecoder = TextDecoder;

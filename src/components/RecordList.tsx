@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 
 import { ADD_BUTTON_SIZE } from './AddButton';
+
+const RENDERED_SCREEN_COUNT = 5;
 
 interface RecordListProps<Item> {
   items: readonly Item[];
@@ -22,15 +23,14 @@ export function RecordList<Item extends { id: string }>({
   emptyState,
 }: RecordListProps<Item>): ReactElement {
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
       ListFooterComponent={<View style={styles.footer} />}
-      // A new record is inserted at the top, where the default would scroll it out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={RENDERED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
     />
   );

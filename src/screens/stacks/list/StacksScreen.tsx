@@ -7,8 +7,6 @@ import { EmptyState, LoadingState } from '@/components/EmptyState';
 import { HeaderFigure, HeaderWell } from '@/components/HeaderWell';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
-import { StackRow } from '@/components/StackRow';
-import { SyncBadge } from '@/components/sync/SyncBadge';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { SyncSummaryTag } from '@/components/sync/SyncSummaryTag';
 import { TabHeader } from '@/components/TabHeader';
@@ -25,7 +23,7 @@ import { useVolumeUnit } from '@/hooks/useVolumeUnit';
 
 import { DraftNotice } from './DraftNotice';
 import { StackListControls } from './StackListControls';
-import { StackRowTags } from './StackRowTags';
+import { StackListItem } from './StackListItem';
 import { useStackList } from './useStackList';
 
 export function StacksScreen(): ReactElement {
@@ -40,16 +38,11 @@ export function StacksScreen(): ReactElement {
 
   function renderStack(stack: LocalRecord<'stacks'>): ReactElement {
     return (
-      <StackRow
+      <StackListItem
         stack={stack}
-        badge={<SyncBadge syncState={stack.syncState} />}
-        onPress={() => navigation.navigate('StackDetail', { stackId: stack.id })}
-      >
-        <StackRowTags
-          isDuplicate={numberIndex.isDuplicate(stack)}
-          isShipped={getStackStatus(stack.id, assignments) === 'shipped'}
-        />
-      </StackRow>
+        isDuplicate={numberIndex.isDuplicate(stack)}
+        isShipped={getStackStatus(stack.id, assignments) === 'shipped'}
+      />
     );
   }
 
