@@ -5,7 +5,7 @@ import { LayerReader } from '@/layers/layerReader';
 import { NAME_LABEL_KEY, type LayerContent } from '@/layers/layerTypes';
 import type { FileStorage } from '@/services/fileStorage';
 
-export type ExportedLayer = FeatureCollection & Pick<LayerContent, 'notices' | 'overlays'>;
+type ExportedLayer = FeatureCollection & Pick<LayerContent, 'notices' | 'overlays'>;
 
 /** Reads the layer in `directory` back as one feature per placemark, with its style resolved. */
 export async function exportLayer(

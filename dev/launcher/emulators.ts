@@ -22,7 +22,7 @@ const CLI_ENVIRONMENT = {
 const READY_MESSAGE = 'All emulators ready';
 const FUNCTIONS_FAILURE_MESSAGE = 'Failed to load function definition';
 
-export interface EmulatorOptions {
+interface EmulatorOptions {
   host: string;
   /** Receives the generated configuration and the logs. */
   workingDirectory: string;

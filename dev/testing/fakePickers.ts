@@ -1,8 +1,6 @@
 import type { ExternalFile, FilePicker } from '@/services/filePicker';
 import type { ImagePicker, ImagePickResult, ImageSource } from '@/services/imagePicker';
 
-import { createMemoryReader } from './memoryFiles';
-
 export interface FakeFilePicker extends FilePicker {
   /** What `pickFile` returns. `null` is a cancelled picker. */
   nextFile: ExternalFile | null;
@@ -12,11 +10,6 @@ export interface FakeFilePicker extends FilePicker {
 
 export interface FakeImagePicker extends ImagePicker {
   results: Record<ImageSource, ImagePickResult>;
-}
-
-export function createExternalFile(name: string, content: Uint8Array | string): ExternalFile {
-  const bytes = new Uint8Array(Buffer.from(content));
-  return { name, size: bytes.length, openReader: async () => createMemoryReader(bytes) };
 }
 
 export function createFakeFilePicker(): FakeFilePicker {

@@ -1,6 +1,6 @@
 import type { SpeechAccess, SpeechRequest, SpeechResult, SpeechService } from '@/services/speech';
 
-export interface FakeSpeech extends SpeechService {
+interface FakeSpeech extends SpeechService {
   access: SpeechAccess;
   /** The user's answer to the permission prompt. */
   accessAfterPrompt: SpeechAccess;

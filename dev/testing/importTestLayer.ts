@@ -12,7 +12,7 @@ import { createExternalFile } from '@dev/convertLayer/createExternalFile';
 import { buildKml } from './kmlBuilders';
 import { createMemoryFiles } from './memoryFiles';
 
-export interface TestLayer extends LayerContent {
+interface TestLayer extends LayerContent {
   features: (LayerFeature & { style: FeatureStyle; folderPath: string[] })[];
   /** The count of each notice, by its code. */
   noticeCounts: Record<string, number>;

@@ -10,7 +10,7 @@ import { buildKml } from './kmlBuilders';
 import { createMemoryFiles, type MemoryFiles } from './memoryFiles';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 
-export interface LayerDevice {
+interface LayerDevice {
   files: MemoryFiles;
   storage: MemoryStorage;
   store: LayerStore;

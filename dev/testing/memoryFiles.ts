@@ -6,7 +6,7 @@ export interface MemoryFiles extends FileStorage {
   writeError: Error | null;
 }
 
-export function createMemoryReader(bytes: Uint8Array): ByteReader {
+function createMemoryReader(bytes: Uint8Array): ByteReader {
   return {
     size: bytes.length,
     read: async (offset, length) => bytes.slice(offset, offset + length),

@@ -7,7 +7,7 @@ import { PREVIEW_URL } from '@dev/launcher/serverPorts';
 
 import { createPhonePage } from './browser';
 
-export interface OpenAppOptions {
+interface OpenAppOptions {
   /** Without it the app opens at the sign-in screen. */
   account?: Account & { id?: string };
   /** The team to open, by default the one with the demo team's name. `null` opens none. */

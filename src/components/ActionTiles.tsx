@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export interface TileAction {
+interface TileAction {
   label: string;
   icon: IconName;
   tone: Tone;

@@ -25,7 +25,7 @@ const COMPASS_DIRECTIONS = [
   'north-west',
 ] as const;
 
-export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
+type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
 export function toGeoPosition({ lat, lng }: Coordinates): GeoPosition {
   return [lng, lat];

@@ -14,7 +14,7 @@ import {
 } from './layerTypes';
 import { PolygonIndex } from './polygonIndex';
 
-export interface LayerQueries {
+interface LayerQueries {
   listFeatures(layer: Layer): Promise<FeatureListItem[]>;
   readFeature(layer: Layer, featureId: number): Promise<LayerFeature>;
   findContainingFeature(

@@ -12,13 +12,13 @@ const FEATURES_PER_TREE = 1024;
 /** Successive GPS fixes test the same few polygons. */
 const MAX_CACHED_GEOMETRY_COUNT = 16;
 
-export interface ContainingPolygon {
+interface ContainingPolygon {
   featureId: number;
   name: string;
   areaM2: number;
 }
 
-export interface PolygonQuery {
+interface PolygonQuery {
   coordinates: Coordinates;
   hiddenFolders: ReadonlySet<number>;
   nameKey: string;

@@ -27,7 +27,7 @@ interface SavedLayer {
   settings: LayerSettings;
 }
 
-export interface LayerPersistence {
+interface LayerPersistence {
   readLayers(): Promise<Pick<LayerState, 'layers' | 'unreadableLayers'>>;
   /** Saves the order and settings of `layers`, after any earlier save. */
   saveLayers(layers: Layer[]): Promise<void>;

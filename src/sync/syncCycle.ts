@@ -5,7 +5,7 @@ import type { TeamApi } from '@/services/teamApi';
 import { pullChanges, type PullContext } from './pullChanges';
 import { pushChanges, type PushContext } from './pushChanges';
 
-export interface CycleContext extends PushContext, PullContext {
+interface CycleContext extends PushContext, PullContext {
   teamApi: TeamApi;
   onSnapshot(snapshot: TeamSnapshot): void;
 }

@@ -14,7 +14,7 @@ interface SyncTriggerOptions {
 }
 
 /** Decides when a cycle starts without the user asking. Nothing triggers one while offline. */
-export interface SyncTriggers {
+interface SyncTriggers {
   start(): void;
   stop(): void;
   reportSave(): void;

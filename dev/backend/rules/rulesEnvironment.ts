@@ -14,12 +14,12 @@ import { createSampleRecord } from '../testing/sampleRecords';
 export const MEMBERS = ['author', 'teammate', 'owner'] as const;
 export const NON_MEMBERS = ['removedMember', 'outsider', 'signedOut'] as const;
 export const CALLERS = [...MEMBERS, ...NON_MEMBERS];
-export type Caller = (typeof CALLERS)[number];
+type Caller = (typeof CALLERS)[number];
 
 type Firestore = ReturnType<RulesTestContext['firestore']>;
 type Document = Record<string, unknown>;
 
-export interface RulesEnvironment {
+interface RulesEnvironment {
   teamId: string;
   getFirestore(caller: Caller): Firestore;
   /** Writes without rules, as a Cloud Function does. */

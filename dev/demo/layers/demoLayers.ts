@@ -21,7 +21,7 @@ const PLOT_OFFSETS = [
   [0.5, 0.8],
 ] as const;
 
-export interface DemoLayer {
+interface DemoLayer {
   name: string;
   isVisible: boolean;
   writeElements(): string[];

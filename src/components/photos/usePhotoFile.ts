@@ -7,7 +7,7 @@ import { useTeamSession } from '@/hooks/useTeamSession';
 /** `notUploaded` means that only the device that took the photo has its file. */
 export type MissingFileStatus = 'notUploaded' | 'offline' | 'failed';
 
-export type PhotoFile =
+type PhotoFile =
   { status: 'loading' } | { status: 'ready'; uri: string } | { status: MissingFileStatus };
 
 /** Loads the photo's file, and tries again when the device reconnects. */

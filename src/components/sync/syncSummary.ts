@@ -3,7 +3,7 @@ import type { Tone } from '@/constants/theme';
 import { formatNumber } from '@/domain/format';
 import type { SyncStatus } from '@/sync/syncStatus';
 
-export interface SyncSummary {
+interface SyncSummary {
   /** One or two words, for a tag. */
   label: string;
   tone: Tone;

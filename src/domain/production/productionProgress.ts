@@ -14,7 +14,7 @@ export interface ProductionProgress {
   remainingM3: number;
 }
 
-export interface ProductionBreakdown {
+interface ProductionBreakdown {
   /** Only products that have stacks. */
   byProduct: (VolumeTotals & { productType: ProductType })[];
   byStatus: Record<StackStatus, VolumeTotals>;

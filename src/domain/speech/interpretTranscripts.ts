@@ -1,7 +1,7 @@
 import { hasAmbiguousNumber } from './numberWords';
 import { splitWords } from './words';
 
-export interface Interpretation<T> {
+interface Interpretation<T> {
   /** The transcript that gave `value`, or the most likely one if `value` is `null`. */
   transcript: string;
   value: T | null;

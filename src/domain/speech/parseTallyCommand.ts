@@ -2,7 +2,7 @@ import { matchSpokenOption } from './matchSpokenOption';
 import { parseMeasurementWords } from './measurement';
 import { splitWords } from './words';
 
-export type TallyCommand =
+type TallyCommand =
   /** A `null` species means the selected one. */
   | { type: 'countTree'; species: string | null; diameterCm: number }
   | { type: 'selectSpecies'; species: string }

@@ -10,7 +10,7 @@ export type StackMeasurement = Pick<
   'lengthM' | 'widthM' | 'heightM' | 'm3PerSter' | 'pieces' | 'volumeSter' | 'volumeM3'
 >;
 
-export type FactorsByProduct = ConversionFactors['m3PerSter'];
+type FactorsByProduct = ConversionFactors['m3PerSter'];
 
 function parseDimension(text: string, name: keyof typeof DIMENSION_RANGES): number | null {
   return getDecimalError(text, DIMENSION_RANGES[name]) === undefined ? parseDecimal(text) : null;

@@ -1,11 +1,12 @@
 import type { CompartmentIndex } from '../compartments';
+import { groupByCompartment } from '../groupByCompartment';
 import { memoizeByIdentity } from '../memoize';
 import type { Stack } from '../records';
 import { normalizeText } from '../text';
 
 export const getNumberKey = memoizeByIdentity((stack: Stack) => normalizeText(stack.number));
 
-const countByNumber = memoizeByIdentity((stacks: Stack[]) => {
+const countByNumber = memoizeByIdentity((stacks: readonly Stack[]) => {
   const counts = new Map<string, number>();
   for (const key of stacks.map(getNumberKey)) counts.set(key, (counts.get(key) ?? 0) + 1);
   return counts;
@@ -22,13 +23,7 @@ export function createStackNumberIndex(
   stacks: readonly Stack[],
   compartments: CompartmentIndex,
 ): StackNumberIndex {
-  const stacksByCompartment = new Map<string, Stack[]>();
-  for (const stack of stacks) {
-    const compartmentId = compartments.getCanonicalId(stack.compartmentId);
-    const compartmentStacks = stacksByCompartment.get(compartmentId);
-    if (compartmentStacks) compartmentStacks.push(stack);
-    else stacksByCompartment.set(compartmentId, [stack]);
-  }
+  const stacksByCompartment = groupByCompartment(stacks, compartments);
 
   function countStacks(numberKey: string, compartmentId: string): number {
     const compartmentStacks = stacksByCompartment.get(compartments.getCanonicalId(compartmentId));

@@ -8,7 +8,7 @@ import type { TallyRow } from '../records';
 
 export type RowValues = Pick<TallyRow, 'count' | 'heightM'>;
 
-export interface RowForm {
+interface RowForm {
   count: string;
   heightM: string;
 }

@@ -15,7 +15,7 @@ export interface TallyTotals {
   excludedTreeCount: number;
 }
 
-export interface SpeciesTotals extends TallyTotals {
+interface SpeciesTotals extends TallyTotals {
   species: string;
 }
 

@@ -7,7 +7,7 @@ import { CLASS_STEPS_CM, listDiameterClasses } from './diameterClasses';
 import type { TreeVolumes } from './tallyTotals';
 
 /** Typed text by diameter class. Blank text means that the class has no factor. */
-export type TreeVolumeForm = Record<string, string>;
+type TreeVolumeForm = Record<string, string>;
 
 /** The classes of every step, ascending. */
 export const ALL_DIAMETER_CLASSES_CM: readonly number[] = [

@@ -21,7 +21,7 @@ import { writeShapes } from './writeShapes';
 const COLLECTION_START = '{"type":"FeatureCollection","features":[\n';
 const COLLECTION_END = '\n]}\n';
 
-export interface ImportedFeature {
+interface ImportedFeature {
   name: string;
   kind: FeatureKind;
   geometry: PlacemarkGeometry;

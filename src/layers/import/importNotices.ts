@@ -86,7 +86,7 @@ const NOTICES = {
   },
 } satisfies Record<string, NoticeDefinition>;
 
-export type NoticeCode = keyof typeof NOTICES;
+type NoticeCode = keyof typeof NOTICES;
 
 /** Counts everything that an import skips or changes. */
 export class ImportNotices {

@@ -7,7 +7,7 @@ const ATTRIBUTE_LINE = /^([^:=]{1,40}?) ?[:=](?: (.*))?$/;
 const MIN_ATTRIBUTE_LINE_COUNT = 2;
 const HTML_MARKUP = /<\/[a-z]+\d?>|<br\b/i;
 
-export interface Description {
+interface Description {
   attributes: FeatureAttribute[];
   lines: string[];
   imageCount: number;

@@ -10,7 +10,7 @@ const MAX_OVERLAY_LONGITUDE = 360;
 
 type Corners = LayerOverlay['corners'];
 
-export interface GroundOverlay {
+interface GroundOverlay {
   href: string;
   corners: Corners;
   opacity: number;

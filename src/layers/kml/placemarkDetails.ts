@@ -15,7 +15,7 @@ const STANDARD_FIELDS = [
 /** Display names of `SimpleField` elements, by schema id and then by field name. */
 export type SchemaTitles = Map<string, Map<string, string>>;
 
-export interface PlacemarkDetails {
+interface PlacemarkDetails {
   attributes: FeatureAttribute[];
   description: string;
   imageCount: number;

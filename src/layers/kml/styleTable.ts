@@ -20,7 +20,7 @@ interface StyleDefinition {
   overrides: ConvertedStyle;
 }
 
-export interface ResolvedStyle {
+interface ResolvedStyle {
   style: ConvertedStyle;
   isReferenceMissing: boolean;
 }

@@ -1,7 +1,7 @@
 import { getBaseName } from './sourceFile';
 
 /** Returns the entry path that `href` names from the entry at `sourcePath`. */
-export type FindEntryPath = (sourcePath: string, href: string) => string | undefined;
+type FindEntryPath = (sourcePath: string, href: string) => string | undefined;
 
 /**
  * Links are matched as Windows and Google Earth match them, ignoring case and the kind of slash.

@@ -13,7 +13,7 @@ import { getBaseName, type SourceFile } from './sourceFile';
 const ZIP_SIGNATURE = [0x50, 0x4b];
 const MAC_METADATA_PATH = /(^|\/)(__MACOSX\/|\._)/;
 
-export interface KmzArchive {
+interface KmzArchive {
   mainFile: SourceFile;
   /** Every KML and KMZ entry, the main one included. */
   layerFiles: SourceFile[];

@@ -5,6 +5,7 @@ import { RowCard } from '@/components/Card';
 import { Figure } from '@/components/Figure';
 import { MenuRow } from '@/components/MenuRow';
 import { Notice } from '@/components/Notice';
+import { OwnerOnlyNotice } from '@/components/OwnerOnlyNotice';
 import { PRODUCT_ICONS } from '@/components/productIcons';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -26,15 +27,10 @@ function FactorExplanation(): ReactElement {
 }
 
 function ReadOnlyFactors(): ReactElement {
-  const { team, getMemberName } = useTeam();
   const { m3PerSter } = useConversionFactors();
   return (
     <ScrollBody>
-      <Notice
-        tone="neutral"
-        icon="lock-closed-outline"
-        message={`Only the team owner, ${getMemberName(team.ownerId)}, can change the factors.`}
-      />
+      <OwnerOnlyNotice action="change the factors" />
       <RowCard>
         {STACKED_PRODUCT_TYPES.map((productType) => (
           <MenuRow

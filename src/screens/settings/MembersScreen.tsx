@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { TeamScreenProps } from '@/app/routes';
 import { Notice } from '@/components/Notice';
+import { OwnerOnlyNotice } from '@/components/OwnerOnlyNotice';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SyncNotice } from '@/components/sync/SyncNotice';
@@ -40,13 +41,7 @@ export function MembersScreen({ navigation }: TeamScreenProps<'Members'>): React
             <MemberRow key={member.userId} member={member} isOnline={isOnline} />
           ))}
         </MenuSection>
-        {!isOwner && (
-          <Notice
-            tone="neutral"
-            icon="lock-closed-outline"
-            message={`Only the team owner, ${getMemberName(team.ownerId)}, can remove members.`}
-          />
-        )}
+        {!isOwner && <OwnerOnlyNotice action="remove members" />}
       </ScrollBody>
     </Screen>
   );

@@ -8,7 +8,7 @@ import { readCheckpoint, writeCheckpoint, type SyncCheckpoint } from './syncChec
 
 export type StorageServices = Pick<AppServices, 'storage' | 'generateId'>;
 
-export type BucketedCollections = { readonly [C in CollectionName]: BucketedCollection<C> };
+type BucketedCollections = { readonly [C in CollectionName]: BucketedCollection<C> };
 
 export function groupIntoCollections(buckets: readonly ReadableBucket[]): BucketedCollections {
   const entries = COLLECTION_NAMES.map((collection) => {

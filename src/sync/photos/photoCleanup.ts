@@ -3,7 +3,7 @@ import { isServiceError } from '@/services/serviceError';
 
 import { getPhotoDirectory, getPhotoPath, type PhotoContext } from './photoContext';
 
-export interface PhotoCleanup {
+interface PhotoCleanup {
   /** Removes the files of deleted photos, and deletes the user's photos of deleted records. */
   removeDeletedPhotos(isCancelled: () => boolean): Promise<void>;
 }

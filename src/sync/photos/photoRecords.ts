@@ -4,7 +4,7 @@ import type { RecordCollections } from '@/store/recordStoreTypes';
 /** Identifies the stack or field point that a photo belongs to. */
 export type PhotoSubject = Pick<Photo, 'recordType' | 'recordId'>;
 
-export type UploadState = 'queued' | 'uploaded' | 'failed';
+type UploadState = 'queued' | 'uploaded' | 'failed';
 
 /** The message of each failed upload, keyed by photo id. */
 export type UploadErrors = ReadonlyMap<string, string>;

@@ -3,18 +3,16 @@ import type { ReactElement } from 'react';
 import { RowCard } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
+import { OwnerOnlyNotice } from '@/components/OwnerOnlyNotice';
 import { ScrollBody } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
 import { ALL_DIAMETER_CLASSES_CM, formatTreeVolume } from '@/domain/tally/treeVolumeForm';
 import { useConversionFactors } from '@/hooks/useConversionFactors';
-import { useTeam } from '@/hooks/useTeam';
 
 import { useCountedClasses } from './useCountedClasses';
 
 /** A member's read-only view: the classes that have a volume or counted trees. */
 export function TreeVolumeTable(): ReactElement {
-  const { team, getMemberName } = useTeam();
   const { volumePerTreeByClass } = useConversionFactors();
   const countedClassesCm = useCountedClasses();
   const classesCm = ALL_DIAMETER_CLASSES_CM.filter(
@@ -22,11 +20,7 @@ export function TreeVolumeTable(): ReactElement {
   );
   return (
     <ScrollBody>
-      <Notice
-        tone="neutral"
-        icon="lock-closed-outline"
-        message={`Only the team owner, ${getMemberName(team.ownerId)}, can change these volumes.`}
-      />
+      <OwnerOnlyNotice action="change these volumes" />
       {classesCm.length === 0 ? (
         <EmptyState
           icon={{ material: 'pine-tree' }}

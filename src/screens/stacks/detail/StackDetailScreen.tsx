@@ -5,7 +5,6 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card, RowCard } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
-import { HeaderFigure, HeaderWell } from '@/components/HeaderWell';
 import { ListCard } from '@/components/ListCard';
 import { MiniMap } from '@/components/map/MiniMap';
 import { formatAccuracy, formatCoordinates } from '@/components/map/positionTexts';
@@ -16,8 +15,9 @@ import { ReadOnlyNotice } from '@/components/ReadOnlyNotice';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SyncBadge } from '@/components/sync/SyncBadge';
+import { VolumeWell } from '@/components/VolumeWell';
 import { PRODUCT_COLORS } from '@/constants/products';
-import { formatCount, formatDateTime, formatVolume, joinLabels } from '@/domain/format';
+import { formatCount, formatDateTime, joinLabels } from '@/domain/format';
 import { canDeleteRecord } from '@/domain/permissions';
 import { describeShipment } from '@/domain/shipments';
 import { useCompartments } from '@/hooks/useCompartments';
@@ -62,10 +62,7 @@ export function StackDetailScreen({
         onBack={navigation.goBack}
         accessory={<SyncBadge syncState={stack.syncState} />}
       >
-        <HeaderWell>
-          <HeaderFigure label="Solid" value={formatVolume(stack.volumeM3)} unit="m³" />
-          <HeaderFigure label="Stacked" value={formatVolume(stack.volumeSter)} unit="ster" />
-        </HeaderWell>
+        <VolumeWell volumeM3={stack.volumeM3} volumeSter={stack.volumeSter} />
       </ScreenHeader>
       <ScrollBody>
         <StackActions stack={stack} isShipped={shipment !== undefined} />

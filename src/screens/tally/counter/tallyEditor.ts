@@ -12,7 +12,7 @@ export interface RowEdit {
 }
 
 /** Stores each edit in turn, so that it starts from the result of all earlier ones. */
-export interface TallyEditor {
+interface TallyEditor {
   /** The stored edits that can be undone, the latest last. */
   history: StoreApi<readonly RowEdit[]>;
   /** Resolves with `null` if `getValues` changes nothing. */
