@@ -161,4 +161,10 @@ describe('file name', () => {
 
     expect(createFileName(report, 'pdf')).toBe('Stack list - .. a b c 50 - 2027-01-10.pdf');
   });
+
+  test('has no brackets, which are illegal in an Android file URI', () => {
+    const report = createTestReport('stackList', { teamName: 'North [2]' });
+
+    expect(createFileName(report, 'pdf')).toBe('Stack list - North 2 - 2027-01-10.pdf');
+  });
 });

@@ -2,8 +2,8 @@ import type { Report } from './reportTable';
 
 const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f]+/g;
 const SURROGATES_AND_NONCHARACTERS = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff\ufffe\uffff]/g;
-/** Reserved on Windows or in file URIs. */
-const RESERVED_FILE_NAME_CHARACTERS = /[\s/\\:*?"<>|%#]+/g;
+/** Reserved on Windows or in file URIs. Expo leaves brackets unescaped, and Android then throws. */
+const RESERVED_FILE_NAME_CHARACTERS = /[\s/\\:*?"<>|%#[\]]+/g;
 /** Keeps the longest file name under 255 bytes of UTF-8. */
 const MAX_FILE_NAME_PART_LENGTH = 30;
 
