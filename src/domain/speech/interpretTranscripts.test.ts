@@ -20,3 +20,13 @@ test('rejects alternatives that disagree', () => {
 test('does not let an alternative settle an ambiguous number', () => {
   expect(interpretNumber('two five', '25')).toEqual({ transcript: 'two five', value: null });
 });
+
+test.each([
+  ['minus two', 'two'],
+  ['4 ft', '4'],
+  ['250 mm', '250'],
+  ['$2.50', '250'],
+  ['tree point five', 'point five'],
+])('does not shorten %j to the alternative %j', (best, alternative) => {
+  expect(interpretNumber(best, alternative)).toEqual({ transcript: best, value: null });
+});

@@ -1,7 +1,7 @@
 import { parseDecimal } from '../decimal';
 import { isIntegerWord, parseDigitWords, parseIntegerWords } from './integerWords';
 
-const DECIMAL_SEPARATORS = new Set(['point', 'comma', 'dot', 'decimal']);
+const DECIMAL_SEPARATORS = new Set(['point', 'points', 'comma', 'dot', 'decimal']);
 /** English recognizers write "one thousand two hundred" as "1,200", which also reads as 1.2. */
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 const FRACTION_VALUES = new Map([
@@ -9,6 +9,7 @@ const FRACTION_VALUES = new Map([
   ['a half', 0.5],
   ['one half', 0.5],
   ['1/2', 0.5],
+  ['a 1/2', 0.5],
   ['quarter', 0.25],
   ['a quarter', 0.25],
   ['one quarter', 0.25],

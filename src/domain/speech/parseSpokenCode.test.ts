@@ -7,6 +7,11 @@ test.each([
   ['A12', 'A-12'],
   ['A-12.', 'A-12'],
   ['A - 12', 'A-12'],
+  ['A. 12', 'A-12'],
+  ['A, 12', 'A-12'],
+  ['Stack number A12', 'A-12'],
+  ['A one o five', 'A-105'],
+  ['O five', 'O-5'],
   ['alpha twelve', 'A-12'],
   ['be seven', 'B-7'],
   ['AB 12', 'AB-12'],
@@ -28,3 +33,7 @@ test.each(['', 'hello there', 'see you', 'hey twelve', 'A 12 13', 'A dash', 'das
     expect(parseSpokenCode(transcript)).toBeNull();
   },
 );
+
+test.each(['a hundred and five', 'A o five', 'one o'])('%j is ambiguous', (transcript) => {
+  expect(parseSpokenCode(transcript)).toBeNull();
+});

@@ -34,6 +34,25 @@ const SEPARATORS_BY_WORD = createWordIndex({ '-': '- dash hyphen minus', '/': '/
 /** Recognizers write spelled letters, such as "AB", in upper case. */
 const INITIALISM_PATTERN = /\b[A-Z]{2,4}(?![A-Za-z])/g;
 const CODE_PATTERN = /^(?=.*\d)[A-Z\d]+([-/][A-Z\d]+)*$/;
+const FIELD_NAME_PATTERN = /^\s*(stack number|stack|number)\s/i;
+/** Recognizers punctuate the pause after a letter, as in "A. 12". */
+const LETTER_PUNCTUATION_PATTERN = /([a-z])[.,](?=\s)/gi;
+/** "a hundred and five" is 105 or A-105, and "A o five" is AO-5 or A-05. */
+const AMBIGUOUS_PHRASE_PATTERN = /\ba (hundred|thousand)\b| o\b/;
+
+/** Splits a transcript into the words of the code. An "o" between two numbers is a zero. */
+function splitCodeWords(transcript: string): string[] {
+  const words = splitWords(
+    transcript
+      .replace(FIELD_NAME_PATTERN, '')
+      .replace(LETTER_PUNCTUATION_PATTERN, '$1')
+      .replace(/\//g, ' / '),
+  );
+  const isNumberAt = (index: number): boolean => isIntegerWord(words[index] ?? '');
+  return words.map((word, index) =>
+    word === 'o' && isNumberAt(index - 1) && isNumberAt(index + 1) ? 'oh' : word,
+  );
+}
 
 function isDigitsWord(word: string, previousWord: string | undefined): boolean {
   if (word === 'and') return previousWord === 'hundred' || previousWord === 'thousand';
@@ -60,8 +79,11 @@ function parseCodeWord(word: string, initialisms: readonly string[]): string | n
 
 /** Parses a stack number: "A twelve", "A dash twelve" and "a12" all give "A-12". */
 export function parseSpokenCode(transcript: string): string | null {
+  const words = splitCodeWords(transcript);
+  if (AMBIGUOUS_PHRASE_PATTERN.test(words.join(' '))) return null;
+
   const initialisms = transcript.match(INITIALISM_PATTERN) ?? [];
-  const parts = groupWords(splitWords(transcript.replace(/\//g, ' / '))).map((group) =>
+  const parts = groupWords(words).map((group) =>
     group.isNumber
       ? parseDigitWords(group.words)
       : parseCodeWord(group.words.join(''), initialisms),

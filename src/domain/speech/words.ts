@@ -1,6 +1,7 @@
 import { normalizeText } from '../text';
 
-const FRACTION_GLYPH = /[¼½¾]/g;
+/** Normalization turns these into digits, which must not extend the preceding numeral. */
+const NUMERIC_GLYPH = /[¼½¾²³]/g;
 const SENTENCE_PUNCTUATION = /^["“\s]+|[.,!?"”\s]+$/g;
 const LEADING_FILLER = /^(um|uh|erm?),? /;
 /** A numeral with its separators, a run of letters, or any other single character. */
@@ -8,11 +9,12 @@ const WORD_PATTERN = /\d+(?:[.,/]\d+)*|[a-z\u00df-\u04ff]+|\S/g;
 
 /** Splits a transcript into lower-case words, numerals and symbols. */
 export function splitWords(transcript: string): string[] {
-  const text = normalizeText(transcript.replace(FRACTION_GLYPH, ' $&'))
+  const text = normalizeText(transcript.replace(NUMERIC_GLYPH, ' $&'))
     .replace(/\u2044/g, '/')
     .replace(SENTENCE_PUNCTUATION, '')
     .replace(LEADING_FILLER, '')
-    .replace(/['’]/g, '')
+    // An apostrophe after a digit stays, because it is the symbol for feet in 6'2.
+    .replace(/([a-z])['’]/g, '$1')
     // A hyphen inside "thirty-two", "2-point-5" or "2-1/2" only joins the parts.
     .replace(/([a-z])-(?=[a-z])|(point)-|-(?=point)/g, '$1$2 ')
     .replace(/(\d)-(?=\d\/\d)/g, '$1 ')
