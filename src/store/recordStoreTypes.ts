@@ -9,6 +9,7 @@ export interface RecordCollection<C extends CollectionName> {
   listAll(): readonly LocalRecord<C>[];
   /** Returns the records that are not deleted. */
   listActive(): readonly LocalRecord<C>[];
+  listDeleted(): readonly LocalRecord<C>[];
   /** Returns the records whose `syncState` is `pending` or `error`, deleted ones included. */
   listUnsynced(): readonly LocalRecord<C>[];
 }

@@ -11,7 +11,7 @@ export type Bucket<C extends CollectionName> = ReadonlyMap<string, LocalRecord<C
 export type Buckets<C extends CollectionName> = ReadonlyMap<string, Bucket<C>>;
 
 type StoredRecord = RecordMetadata & { syncState: SyncState };
-type BucketLists = Record<'all' | 'active' | 'unsynced', StoredRecord[]>;
+type BucketLists = Record<'all' | 'active' | 'deleted' | 'unsynced', StoredRecord[]>;
 
 const NO_RECORDS: readonly StoredRecord[] = [];
 
@@ -21,6 +21,7 @@ const getBucketLists = memoizeByIdentity(
     return {
       all,
       active: all.filter(({ deleted }) => !deleted),
+      deleted: all.filter(({ deleted }) => deleted),
       unsynced: all.filter(({ syncState }) => syncState !== 'synced'),
     };
   },
@@ -45,6 +46,10 @@ export class BucketedCollection<C extends CollectionName> implements RecordColle
 
   listActive(): readonly LocalRecord<C>[] {
     return this.getList('active');
+  }
+
+  listDeleted(): readonly LocalRecord<C>[] {
+    return this.getList('deleted');
   }
 
   listUnsynced(): readonly LocalRecord<C>[] {

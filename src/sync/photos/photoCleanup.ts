@@ -57,9 +57,10 @@ export function createPhotoCleanup(context: PhotoContext): PhotoCleanup {
 
   function listObsoletePhotos(): LocalRecord<'photos'>[] {
     const { stacks, fieldPoints, photos } = records.state.getState();
-    // This runs after every save of a stack, so it avoids a record look-up per photo.
     const deletedRecordIds = new Set(
-      [stacks, fieldPoints].flatMap((collection) => listSyncedDeletionIds(collection.listAll())),
+      [stacks, fieldPoints].flatMap((collection) =>
+        listSyncedDeletionIds(collection.listDeleted()),
+      ),
     );
     return photos
       .listAll()

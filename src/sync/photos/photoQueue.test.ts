@@ -168,3 +168,17 @@ test('a closed session uploads nothing', async () => {
 
   expect(upload).not.toHaveBeenCalled();
 });
+
+test('saving a stack does not scan the photos', async () => {
+  const { device, reconnect, syncAll } = await queuePhoto();
+  await reconnect();
+  await syncAll();
+  const { photos } = device.session.records.state.getState();
+  const listAll = jest.spyOn(photos, 'listAll');
+  const listActive = jest.spyOn(photos, 'listActive');
+
+  await device.createStack();
+  await syncAll();
+
+  expect([...listAll.mock.calls, ...listActive.mock.calls]).toEqual([]);
+});

@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { getErrorMessage } from '@/domain/errors';
 import type { Photo } from '@/domain/records';
 import type { CancelTimer } from '@/services/clock';
 import { isServiceError } from '@/services/serviceError';
 import type { Unsubscribe } from '@/services/subscription';
+import type { RecordCollections } from '@/store/recordStoreTypes';
 
 import { coalesceRuns } from '../coalesceRuns';
 import { createPhotoCleanup } from './photoCleanup';
@@ -13,7 +15,7 @@ import { createPhotoFiles, type PhotoFiles } from './photoFiles';
 import { listPendingUploads, type UploadErrors } from './photoRecords';
 
 const RETRY_DELAY_MS = 60_000;
-const OBSERVED_COLLECTIONS = ['photos', 'stacks', 'fieldPoints'] as const;
+const SUBJECT_COLLECTIONS = ['stacks', 'fieldPoints'] as const;
 
 interface PhotoQueueState {
   uploadingPhotoId: string | null;
@@ -30,6 +32,16 @@ export interface PhotoQueue extends PhotoFiles {
   stop(): void;
   /** Also runs on reconnect, on return to the foreground, and a minute after an outage. */
   retryFailed(): void;
+}
+
+/** A pass scans every photo, and of a stack or field point it needs only whether it is deleted. */
+function hasQueueInputChanged(current: RecordCollections, previous: RecordCollections): boolean {
+  return (
+    current.photos !== previous.photos ||
+    SUBJECT_COLLECTIONS.some(
+      (name) => !shallow(current[name].listDeleted(), previous[name].listDeleted()),
+    )
+  );
 }
 
 export function createPhotoQueue(context: PhotoContext): PhotoQueue {
@@ -102,8 +114,7 @@ export function createPhotoQueue(context: PhotoContext): PhotoQueue {
       isStarted = true;
       subscriptions = [
         records.state.subscribe((current, previous) => {
-          if (OBSERVED_COLLECTIONS.some((name) => current[name] !== previous[name]))
-            void processQueue();
+          if (hasQueueInputChanged(current, previous)) void processQueue();
         }),
         services.connectivity.subscribeToNetwork((isNetworkOnline) => {
           isOnline = isNetworkOnline;

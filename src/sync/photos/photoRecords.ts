@@ -1,5 +1,6 @@
+import { memoizeByIdentity } from '@/domain/memoize';
 import type { LocalRecord, Photo } from '@/domain/records';
-import type { RecordCollections } from '@/store/recordStoreTypes';
+import type { RecordCollection, RecordCollections } from '@/store/recordStoreTypes';
 
 /** Identifies the stack or field point that a photo belongs to. */
 export type PhotoSubject = Pick<Photo, 'recordType' | 'recordId'>;
@@ -31,14 +32,14 @@ export function listSubjectPhotos<T extends Photo>(
     .sort((first, second) => second.takenAt - first.takenAt);
 }
 
+/** The sync status lists the pending uploads after every save of any record. */
+const listPhotosWithoutUrl = memoizeByIdentity((photos: RecordCollection<'photos'>) =>
+  photos.listActive().filter(({ remoteUrl }) => remoteUrl === null),
+);
+
 /** Returns the photos of `userId` that are not on the server and whose record still exists. */
 export function listPendingUploads(collections: RecordCollections, userId: string): Photo[] {
-  return collections.photos
-    .listActive()
-    .filter(
-      (photo) =>
-        photo.remoteUrl === null &&
-        photo.createdBy === userId &&
-        !getSubjectRecord(collections, photo)?.deleted,
-    );
+  return listPhotosWithoutUrl(collections.photos).filter(
+    (photo) => photo.createdBy === userId && !getSubjectRecord(collections, photo)?.deleted,
+  );
 }
