@@ -1,13 +1,16 @@
 import { COLLECTION_NAMES } from '@/domain/records';
 import { isValidRecord } from '@/domain/recordValidation';
 import { EMPTY_STACK_VALUES } from '@/domain/stacks/stackFormValues';
+import { createMemoryFiles } from '@dev/testing/memoryFiles';
 import { createMemoryStorage } from '@dev/testing/memoryStorage';
 import { createSyncTeam } from '@dev/testing/syncTeam';
 
 import { loadAccountStore } from './accountStore';
 import { createBaseMapStore } from './baseMapStore';
+import layerFiles from './fixtures/layerFilesVersion1.json';
 import storedValues from './fixtures/storageVersion1.json';
 import { readLastUser } from './lastUser';
+import { createLayerStore } from './layerStore';
 import { loadStackDraftStore } from './stackDraftStore';
 import { countUnsyncedRecords } from './unsyncedRecords';
 
@@ -61,4 +64,34 @@ test('the base map is read', async () => {
   const baseMapStore = createBaseMapStore(storage, user.id);
   await baseMapStore.getState().loadBaseMap();
   expect(baseMapStore.getState().baseMap).toBe('satellite');
+});
+
+describe('the layer', () => {
+  let layerState;
+
+  beforeAll(async () => {
+    const files = createMemoryFiles();
+    for (const [path, text] of Object.entries(layerFiles)) {
+      await files.writeFile(path, path.endsWith('.bin') ? Buffer.from(text, 'base64') : text);
+    }
+    const layerStore = createLayerStore({ services: { storage, files }, userId: user.id });
+    await layerStore.getState().loadLayers();
+    layerState = layerStore.getState();
+  });
+
+  test('has its settings', () => {
+    expect(layerState.layers).toMatchObject([
+      { fileName: 'Plan.kml', settings: { name: 'Management plan', opacity: 0.5 } },
+    ]);
+  });
+
+  test('has the attributes of its feature', async () => {
+    const feature = await layerState.readFeature(layerState.layers[0].id, 0);
+    expect(feature).toMatchObject({ name: '112', attributes: [{ value: 'Göknar' }] });
+  });
+
+  test('answers a spatial query', async () => {
+    const feature = await layerState.findContainingFeature({ lat: 40.6, lng: 31.6 });
+    expect(feature).toMatchObject({ name: '112' });
+  });
 });
