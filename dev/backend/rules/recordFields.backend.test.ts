@@ -149,6 +149,24 @@ describe.each([
   });
 });
 
+describe('with the longest texts, in characters of 3 bytes', () => {
+  const name = '松'.repeat(LIMITS.maxNameLength);
+
+  test('a full shipment fits in a document', async () => {
+    const number = '松'.repeat(LIMITS.maxCodeLength);
+    const line = { ...SAMPLE_LINE, number, species: name, materialType: name, qualityClass: name };
+    const lines = Array(LIMITS.maxStacksPerShipment).fill(line);
+
+    expect(await writeChanges('shipments', { lines })).toBe('allowed');
+  });
+
+  test('a full tally fits in a document', async () => {
+    const rows = Array(LIMITS.maxRowsPerTally).fill({ ...SAMPLE_ROW, species: name });
+
+    expect(await writeChanges('tallies', { rows })).toBe('allowed');
+  });
+});
+
 describe.each(['stacks', 'fieldPoints', 'photos'])('%s.position', (collection) => {
   test.each([
     [{ lat: 90, lng: 180, accuracyM: null }, 'allowed'],
