@@ -54,6 +54,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // A cold transform cache takes minutes on a busy machine.
   testTimeout: 180_000,
+  // Each screen suite loads the whole app, so a worker that runs all of them outgrows Node's heap.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('node', {
       testMatch: ['<rootDir>/{src,dev,functions/src}/**/*.test.ts'],

@@ -11,6 +11,7 @@ const FIREWOOD_STACK_COUNT = 28;
 const LOG_STACK_COUNT = 2;
 const LOGS_PER_STACK = 60;
 const TREE_COUNT = 400;
+const TAPS_PER_BURST = 25;
 /** 28 × 1.950 m³ of firewood, and 120 logs of 0.283 m³. */
 const EXPECTED_TOTAL_M3 = 88.56;
 const TEST_TIMEOUT_MS = 600_000;
@@ -29,9 +30,10 @@ async function importCompartments(page) {
   await pressButton(page, 'Done');
 }
 
+/** Fills the focused field with each value, and leaves it to the Enter key to move the focus. */
 async function typeValues(page, values) {
   for (const value of values) {
-    await page.keyboard.type(value);
+    await page.locator(':focus').fill(value);
     await page.keyboard.press('Enter');
   }
 }
@@ -69,10 +71,10 @@ async function tallyTrees(page) {
   await pressButton(page, 'Start counting');
   await pressButton(page, 'Choose a species');
   await pressButton(page, 'Fir');
-  await page
-    .getByLabel('Add Fir 24 cm')
-    .click({ clickCount: TREE_COUNT, timeout: TEST_TIMEOUT_MS });
-  await page.getByLabel(`Fir, ${TREE_COUNT} trees`).waitFor();
+  for (let count = TAPS_PER_BURST; count <= TREE_COUNT; count += TAPS_PER_BURST) {
+    await page.getByLabel('Add Fir 24 cm').click({ clickCount: TAPS_PER_BURST });
+    await page.getByLabel(`Fir, ${count} trees`).waitFor();
+  }
   await pressButton(page, 'Back');
 }
 
