@@ -1,3 +1,6 @@
+/** What a `TextDecoder` makes of bytes that are invalid in its encoding. */
+export const REPLACEMENT_CHARACTER = '\uFFFD';
+
 export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
   let offset = 0;

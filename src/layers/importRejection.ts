@@ -43,6 +43,10 @@ const REJECTIONS = {
     'invalidFormat',
     'This file is protected with a password. Ask the sender for a copy without one.',
   ],
+  unsupportedCompression: [
+    'invalidFormat',
+    'This archive is packed in a way that KMZ does not allow. Unpack it on a computer, and import the KML file inside.',
+  ],
   notKml: ['invalidFormat', `This is not a KML or KMZ file. ${EXPORT_REMEDY}`],
   gpxFile: ['invalidFormat', `This is a GPX file, not KML. ${EXPORT_REMEDY}`],
   webPage: [

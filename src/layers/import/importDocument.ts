@@ -53,7 +53,7 @@ export async function importStyles(
   { styles, slicer }: ImportContext,
   file: SourceFile,
 ): Promise<void> {
-  const scope = styles.createScope(null);
+  const scope = styles.createScope(file.name);
   await readKmlEvents(file.openStream(), slicer, async (events) => {
     for (const event of events) {
       if (event.type === 'element' && SHARED_STYLE_ELEMENTS.has(event.element.name)) {
@@ -74,7 +74,9 @@ function enterContainer(
   return {
     ...parent,
     folder: createFolderNode(parent.folder, !(isDocument && isOutermost)),
-    styleScope: isDocument ? styles.createScope(parent.styleScope) : parent.styleScope,
+    styleScope: isDocument
+      ? styles.createScope(parent.file.name, parent.styleScope)
+      : parent.styleScope,
   };
 }
 
@@ -94,7 +96,14 @@ function* importElement(
       location.folder.isHidden = parseBoolean(element.text.trim()) === false;
       break;
     case 'Schema':
-      context.schemaTitles.set(element.attributes.id ?? '', yield* readSchemaTitles(element));
+      yield* importSchema(context, element);
+      break;
+    case 'Point':
+    case 'LineString':
+    case 'LinearRing':
+    case 'Polygon':
+    case 'Track':
+      yield* importPlacemark(context, wrapInPlacemark(element), location);
       break;
     case 'ScreenOverlay':
     case 'PhotoOverlay':
@@ -105,4 +114,14 @@ function* importElement(
       // Any element with a geometry is a feature: KML 2.0 lets a `Schema` rename `Placemark`.
       yield* importPlacemark(context, element, location);
   }
+}
+
+function* importSchema({ schemaTitles }: ImportContext, schema: XmlElement): Task {
+  const titles = yield* readSchemaTitles(schema);
+  schemaTitles.set(schema.attributes.name ?? '', titles);
+  schemaTitles.set(schema.attributes.id ?? '', titles);
+}
+
+function wrapInPlacemark(geometry: XmlElement): XmlElement {
+  return { name: 'Placemark', attributes: {}, children: [geometry], text: '' };
 }

@@ -40,6 +40,14 @@ test('an archive with a password is rejected as such', async () => {
   await expectRejection(importTestFile(kmz), 'encrypted');
 });
 
+test('an archive compressed with Deflate64 is rejected as such', async () => {
+  const flagsOffset = 8;
+  const deflate64 = 0x0009_0000;
+  const kmz = await buildKmzWithHeaderField(flagsOffset, deflate64);
+
+  await expectRejection(importTestFile(kmz), 'unsupportedCompression');
+});
+
 test('a changed digit in an archive is caught by the checksum', async () => {
   const kmz = Buffer.from(await buildKmz({ 'doc.kml': KML }, 'STORE'));
   kmz.write('33.1', kmz.indexOf('32.1'));

@@ -43,12 +43,17 @@ const NOTICES = {
   ),
   remoteLink: defineSkipped('link', 'data on the internet is not downloaded', 'remoteLinksOnly'),
   missingLink: defineSkipped('linked file', 'not included in the file', 'missingLinkedFiles'),
+  unreadableLink: defineSkipped('linked file', 'not a KML file'),
   unreadableCoordinates: defineSkipped(
     'shape',
     'the coordinates cannot be read',
     'unreadableShapes',
   ),
   tooFewPositions: defineSkipped('shape', 'too few points to draw', 'unreadableShapes'),
+  surplusPositions: {
+    formatMessage: (count) =>
+      `${formatCount(count, 'point')} with several positions drawn at the first one.`,
+  },
   addressOnly: defineSkipped('place', 'an address without coordinates', 'addressesOnly'),
   noCoordinates: defineSkipped('place', 'no coordinates'),
   unpositionedImage: defineSkipped('map image', 'no valid position on the map'),

@@ -101,3 +101,47 @@ test('a chain of more than 20 links is rejected', async () => {
     reason: 'linkedTooDeeply',
   });
 });
+
+test('an entry of only styles is not taken for the main file', async () => {
+  const layer = await importEntries({
+    'styles.kml': buildKml('<Style id="road"/>'),
+    'plan.kml': buildNamedKml('A'),
+  });
+
+  expect(listNames(layer)).toEqual(['A']);
+});
+
+test('entries that repeat a style id keep their own styles', async () => {
+  const buildRoad = (href) => buildPlacemark('Road', `<styleUrl>${href}#road</styleUrl>${LINE}`);
+  const buildStyles = (color) =>
+    buildKml(`<Style id="road"><LineStyle><color>${color}</color></LineStyle></Style>`);
+
+  const { features } = await importEntries({
+    'doc.kml': buildKml(buildRoad('red.kml') + buildRoad('blue.kml')),
+    'red.kml': buildStyles('ff0000ff'),
+    'blue.kml': buildStyles('ffff0000'),
+  });
+
+  expect(features.map(({ style }) => style.stroke)).toEqual(['#ff0000', '#0000ff']);
+});
+
+test('a linked entry that is not KML is reported', async () => {
+  const layer = await importEntries({
+    'doc.kml': buildKml(buildPlacemark('A') + buildLink('Roads', 'roads.kml')),
+    'roads.kml': '',
+  });
+
+  expect(layer.notices).toMatchObject([{ code: 'unreadableLink', examples: ['Roads'] }]);
+});
+
+test('entries whose names differ only in letters of a code page are both found', async () => {
+  const kmz = await buildKmz({ 'AAA.kml': buildNamedKml('A'), 'BBB.kml': buildNamedKml('B') });
+  const binaryText = Buffer.from(kmz)
+    .toString('latin1')
+    .replaceAll('AAA.kml', '\x81\x82\x83.kml')
+    .replaceAll('BBB.kml', '\x84\x85\x86.kml');
+
+  const layer = await importTestFile(Buffer.from(binaryText, 'latin1'));
+
+  expect(layer.noticeCounts).toEqual({ unlinkedFile: 1 });
+});

@@ -2,7 +2,7 @@ import type { ByteReader } from '@/services/fileStorage';
 
 import { concatenateBytes } from '../byteArrays';
 import { IMPORT_LIMITS } from '../importLimits';
-import { ImportRejection } from '../importRejection';
+import { ImportRejection, type RejectionReason } from '../importRejection';
 import { findChild, getChildText, isMarkedHidden, type XmlElement } from '../kml/xmlElement';
 import { isZipArchive, openKmzArchive } from '../source/kmzArchive';
 import { openPlainFile } from '../source/plainFile';
@@ -12,6 +12,8 @@ import type { ElementLocation, ImportContext } from './importContext';
 import { importDocument, importStyles } from './importDocument';
 
 const SIGNATURE_BYTE_COUNT = 4;
+/** These are thrown before anything of a file is imported, so a linked file can be skipped. */
+const FOREIGN_FILE_REASONS = new Set<RejectionReason>(['notKml', 'gpxFile', 'webPage']);
 
 /** Imports the picked file, which is a KMZ if it starts like a ZIP archive, whatever its name. */
 export async function importSource(
@@ -26,9 +28,15 @@ export async function importSource(
     await importKmlFile(context, openPlainFile(fileName, reader, context.meter), rootFolder, 0);
   }
 
+  // The entry that was taken for the main file may hold only styles or a legend.
+  for (const file of context.unreadFiles) {
+    if (context.features.featureCount > 0 || context.overlays.length > 0) break;
+    await importEntry(context, file, rootFolder, 0);
+  }
   for (const file of context.styleFiles) {
-    if (!isNestedArchive(file) && context.unreadFiles.delete(file))
+    if (!isNestedArchive(file) && context.unreadFiles.delete(file)) {
       await importStyles(context, file);
+    }
   }
   for (const file of context.unreadFiles) context.notices.addNotice('unlinkedFile', file.name);
 }
@@ -70,7 +78,7 @@ function importKmlFile(
   folder: FolderNode,
   linkDepth: number,
 ): Promise<void> {
-  const root = { file, linkDepth, folder, styleScope: context.styles.createScope(null) };
+  const root = { file, linkDepth, folder, styleScope: context.styles.createScope(file.name) };
   return importDocument(context, root, (link, location) => importLink(context, link, location));
 }
 
@@ -91,7 +99,12 @@ async function importLink(
   const folder = createFolderNode(location.folder, true);
   folder.name = name || file.name;
   folder.isHidden = isMarkedHidden(link);
-  await importEntry(context, file, folder, location.linkDepth + 1);
+  try {
+    await importEntry(context, file, folder, location.linkDepth + 1);
+  } catch (error) {
+    if (!(error instanceof ImportRejection && FOREIGN_FILE_REASONS.has(error.reason))) throw error;
+    context.notices.addNotice('unreadableLink', folder.name);
+  }
 }
 
 function isNestedArchive(file: SourceFile): boolean {

@@ -38,7 +38,8 @@ function* resolveStyles({ styles, styleUsage, notices }: ImportContext): Task<Fe
   const resolvedStyles: FeatureStyle[] = [];
   for (const [styleIndex, { polygon, line, point }] of styleUsage.entries()) {
     const { style, isReferenceMissing } = styles.resolveStyle(styleIndex);
-    const { hasIconImage, ...featureStyle } = style;
+    const { hasIconImage, isFilled, ...featureStyle } = style;
+    if (isFilled === false) featureStyle.fillOpacity = 0;
     if (isReferenceMissing) notices.addNotice('missingStyle', '', polygon + line + point);
     if (hasIconImage && style.hasIcon !== false) notices.addNotice('replacedIcon', '', point);
     resolvedStyles.push(featureStyle);

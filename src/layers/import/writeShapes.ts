@@ -1,9 +1,8 @@
 import type { MeasuredPath, PlacemarkGeometry } from '../kml/geometry';
+import { SLICE_POSITION_COUNT } from '../kml/positions';
 import type { FeatureGeometry, ShapeProperties } from '../layerTypes';
 import type { Task } from '../timeSlicer';
 import type { OutputFile } from './outputFile';
-
-const SLICE_POSITION_COUNT = 1024;
 
 /**
  * Writes one GeoJSON feature per kind of geometry, separated by commas. Map styles cannot tell the

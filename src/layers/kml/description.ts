@@ -5,7 +5,7 @@ import { extractHtmlContent, type HtmlContent, type TableRow } from './htmlConte
 /** "Species: Beech" or "AREA = 4.2", as My Maps, MapInfo and Global Mapper list attributes. */
 const ATTRIBUTE_LINE = /^([^:=]{1,40}?) ?[:=](?: (.*))?$/;
 const MIN_ATTRIBUTE_LINE_COUNT = 2;
-const HTML_MARKUP = /<\/[a-z]+\d?>|<br\b/i;
+const HTML_MARKUP = /<\/[a-z]+\d?>|<(br|img)\b/i;
 
 interface Description {
   attributes: FeatureAttribute[];
@@ -27,7 +27,8 @@ export function* parseDescription(html: string): Task<Description> {
       block.cells.forEach((name, column) => attributes.push(toAttribute(name, values[column]!)));
     } else if (block.cells.length === 2 && block.cells[0] !== '') {
       // A header such as "Field name | Field value" describes the table, not the feature.
-      if (!block.isHeader) attributes.push(toAttribute(block.cells[0]!, block.cells[1]!));
+      if (!isColumnHeader(blocks, index))
+        attributes.push(toAttribute(block.cells[0]!, block.cells[1]!));
     } else {
       appendLines(lines, block.cells.filter((cell) => cell !== '').join(' · '));
     }
@@ -35,12 +36,26 @@ export function* parseDescription(html: string): Task<Description> {
   return { attributes, lines: moveAttributeLines(lines, attributes), imageCount };
 }
 
+export function containsHtml(text: string): boolean {
+  return text.includes('<') && HTML_MARKUP.test(text);
+}
+
+export function* convertHtmlToLine(html: string): Task<{ line: string; imageCount: number }> {
+  const { blocks, imageCount } = yield* extractHtmlContent(html);
+  const parts = blocks.map((block) => (typeof block === 'string' ? block : block.cells.join(' ')));
+  return { line: joinLines(parts.join(' ')), imageCount };
+}
+
 /** Returns `text` as one line, without the HTML that some exporters put in names and titles. */
 export function* toPlainLine(text: string): Task<string> {
-  if (!text.includes('<') || !HTML_MARKUP.test(text)) return joinLines(text);
-  const { blocks } = yield* extractHtmlContent(text);
-  const parts = blocks.map((block) => (typeof block === 'string' ? block : block.cells.join(' ')));
-  return joinLines(parts.join(' '));
+  return containsHtml(text) ? (yield* convertHtmlToLine(text)).line : joinLines(text);
+}
+
+/** Whether the row `blocks[index]` heads a table. Some exporters use `th` for data as well. */
+function isColumnHeader(blocks: HtmlContent['blocks'], index: number): boolean {
+  if (!(blocks[index] as TableRow).isHeader) return false;
+  const nextBlock = blocks[index + 1];
+  return typeof nextBlock === 'object' && !nextBlock.isHeader;
 }
 
 /** Whether `blocks[index]` is a row of field names above a single row of values. */

@@ -24,11 +24,15 @@ const PIN_COLORS = new Map(
 export interface ConvertedStyle extends FeatureStyle {
   /** Whether points have an icon image, which the map replaces with a dot. */
   hasIconImage?: boolean;
+  /** Apart from `fillOpacity`, so that an inline style can override either one alone. */
+  isFilled?: boolean;
 }
 
-/** Returns `style` without the parts that the map does not draw, such as balloons. */
-export function keepDrawnSubstyles(style: XmlElement): XmlElement {
-  const children = style.children.filter(({ name }) => DRAWN_SUBSTYLES.has(name));
+/** Returns one style of the parts of `styles` that the map draws, which excludes balloons. */
+export function mergeDrawnSubstyles(styles: XmlElement[]): XmlElement {
+  const children = styles.flatMap((style) =>
+    style.children.filter(({ name }) => DRAWN_SUBSTYLES.has(name)),
+  );
   return { name: 'Style', attributes: {}, text: '', children };
 }
 
@@ -36,8 +40,6 @@ export function keepDrawnSubstyles(style: XmlElement): XmlElement {
 export function convertStyle(style: XmlElement): ConvertedStyle {
   const properties = getStyleProperties(style);
   const polyStyle = findChild(style, 'PolyStyle');
-  const isFilled = parseBoolean(getChildText(polyStyle, 'fill'));
-  const hasLineAlpha = getChildText(findChild(style, 'LineStyle'), 'color').length >= 8;
   const width: number | undefined = properties['stroke-width'];
   const iconColor = normalizeColor(properties['icon-color']);
   const iconHref: string = properties.icon ?? '';
@@ -46,11 +48,11 @@ export function convertStyle(style: XmlElement): ConvertedStyle {
 
   const converted: ConvertedStyle = {
     stroke: normalizeColor(properties.stroke),
-    // togeojson also derives `stroke-opacity` from `outline`, which must not hide lines.
-    strokeOpacity: hasLineAlpha ? roundOpacity(properties['stroke-opacity']) : undefined,
+    strokeOpacity: roundOpacity(properties['stroke-opacity']),
     strokeWidth: width === undefined ? undefined : Math.min(Math.max(width, 0), MAX_STROKE_WIDTH),
     fill: normalizeColor(properties.fill),
-    fillOpacity: isFilled === false ? 0 : roundOpacity(properties['fill-opacity']),
+    fillOpacity: roundOpacity(properties['fill-opacity']),
+    isFilled: parseBoolean(getChildText(polyStyle, 'fill')),
     hasOutline: parseBoolean(getChildText(polyStyle, 'outline')),
     // An icon's colour is a tint, so white leaves the icon as it is.
     pointColor: iconColor && iconColor !== WHITE ? iconColor : findPinColor(iconHref),
@@ -70,6 +72,9 @@ function roundOpacity(opacity: number | undefined): number | undefined {
 }
 
 function findPinColor(iconHref: string): string | undefined {
+  // Google Earth on the web draws its pins in the colour that the address gives.
+  const hexColor = /\/icon\?(?:.*&)?color=([\da-f]{6})\b/i.exec(iconHref)?.[1];
+  if (hexColor !== undefined) return normalizeColor(`#${hexColor}`);
   const colorName = /\/(?:pushpin|paddle)\/([a-z]+)-/.exec(iconHref)?.[1];
   return colorName === undefined ? undefined : PIN_COLORS.get(colorName);
 }

@@ -108,3 +108,36 @@ test('a LinearRing outside a polygon is a closed line', async () => {
 
   expect(geometries[0].coordinates[0].join(' ')).toBe('32,40 33,40 33,41 32,40');
 });
+
+test('elements in lower case give the same shape', async () => {
+  const placemark = buildPlacemark('112', buildPolygon(OUTER, HOLE));
+
+  const { features } = await importTestDocument(placemark + placemark.toLowerCase());
+
+  expect(features[1].geometries).toEqual(features[0].geometries);
+});
+
+test('a geometry outside a placemark is a feature of its own kind', async () => {
+  const { featureCounts } = await importTestDocument(buildPolygon(OUTER) + LINE + POINT);
+
+  expect(featureCounts).toEqual({ polygon: 1, line: 1, point: 1 });
+});
+
+test('a line continues through several coordinates elements', async () => {
+  const { geometries } = await importFeature(
+    '<LineString><coordinates>32,40 33,40</coordinates><coordinates>33,41</coordinates></LineString>',
+  );
+
+  expect(geometries[0].coordinates[0].join(' ')).toBe('32,40 33,40 33,41');
+});
+
+test('the further positions of a point are reported', async () => {
+  const layer = await importGeometry(
+    '<Point><coordinates>32.1,40.1 33.1,41.1</coordinates></Point>',
+  );
+
+  expect(layer).toMatchObject({
+    bounds: [32.1, 40.1, 32.1, 40.1],
+    noticeCounts: { surplusPositions: 1 },
+  });
+});

@@ -2,15 +2,13 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 import { calculatePathLengthM, calculateSignedAreaM2 } from '@/domain/geodesy';
 
-import { createEmptyBounds, extendBounds } from '../bounds';
+import { createEmptyBounds, extendBounds, getBounds } from '../bounds';
 import type { Bounds, LngLat } from '../layerTypes';
 import type { Task } from '../timeSlicer';
-import { assertPositionCount, parseCoordinates } from './coordinates';
-import { findChild, type XmlElement } from './xmlElement';
+import { parseCoordinates } from './coordinates';
+import { assertPositionCount, MIN_PROJECTED_MAGNITUDE, SLICE_POSITION_COUNT } from './positions';
+import type { XmlElement } from './xmlElement';
 
-const SLICE_POSITION_COUNT = 1024;
-/** Values this far from the origin are metres or feet, not misplaced degrees. */
-const MIN_PROJECTED_MAGNITUDE = 1000;
 const MIN_POSITION_COUNTS = { point: 1, line: 2, closedLine: 2, ring: 4 } as const;
 /** Children of a placemark that never hold its geometry. */
 const NON_GEOMETRY_ELEMENTS = new Set(['ExtendedData', 'Style', 'StyleMap', 'Region', 'LookAt']);
@@ -20,6 +18,7 @@ export type GeometryProblem =
   | 'coordinatesOutOfRange'
   | 'unreadableCoordinates'
   | 'tooFewPositions'
+  | 'surplusPositions'
   | 'Model';
 
 export interface MeasuredPath {
@@ -58,7 +57,7 @@ function* addParts(geometry: PlacemarkGeometry, parent: XmlElement): Task {
   for (const element of parent.children) {
     switch (element.name) {
       case 'Point':
-        addPath(geometry, geometry.points, yield* readPath(getCoordinateText(element), 'point'));
+        addPoint(geometry, yield* readPath(getCoordinateText(element), 'point'));
         break;
       case 'LineString':
         addPath(geometry, geometry.lines, yield* readPath(getCoordinateText(element), 'line'));
@@ -115,7 +114,7 @@ function encloses(ring: MeasuredPath, hole: MeasuredPath): boolean {
 }
 
 function getCoordinateText(element: XmlElement): string {
-  return findChild(element, 'coordinates')?.text ?? '';
+  return listCoordinateTexts(element.children).join(' ');
 }
 
 function listCoordinateTexts(elements: XmlElement[], texts: string[] = []): string[] {
@@ -139,12 +138,25 @@ function addPath(geometry: PlacemarkGeometry, paths: MeasuredPath[], result: Pat
   }
 }
 
+function addPoint(geometry: PlacemarkGeometry, result: PathResult): void {
+  if (result === null || typeof result === 'string' || result.positions.length === 1) {
+    return addPath(geometry, geometry.points, result);
+  }
+  const positions = result.positions.slice(0, 1);
+  addPath(geometry, geometry.points, {
+    positions,
+    bounds: getBounds(positions),
+    lengthM: 0,
+    areaM2: 0,
+  });
+  geometry.problems.push('surplusPositions');
+}
+
 function* readPath(text: string, kind: keyof typeof MIN_POSITION_COUNTS): Task<PathResult> {
   yield;
   const positions = yield* parseCoordinates(text, kind === 'point');
   if (positions === null) return 'unreadableCoordinates';
   if (positions.length === 0) return null;
-  if (kind === 'point') positions.length = 1;
   if (kind === 'ring' || kind === 'closedLine') closeRing(positions);
 
   const path: MeasuredPath = { positions, bounds: createEmptyBounds(), lengthM: 0, areaM2: 0 };

@@ -1,7 +1,7 @@
 import { Tokenizer, type TokenizerCallbacks } from 'htmlparser2';
 
 import type { Task } from '../timeSlicer';
-import { decodeEntities } from './kmlParser';
+import { decodeEntities } from './xmlText';
 
 const SLICE_CHARACTER_COUNT = 8192;
 const INVISIBLE_TAGS = new Set(['script', 'style', 'title']);

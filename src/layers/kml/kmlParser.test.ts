@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { BYTES_PER_MB } from '../importLimits';
 import { KmlParser } from './kmlParser';
 
-const KML = `<?xml version="1.0"?><!-- exported --><kml:kml><Document><Folder><name>Oak &amp; beech &#351;</name>
+const KML = `<?xml version="1.0"?><!-- exported --><kml:kml><Document><Folder><name>Oak &amp; beech &#351; <5 <![CDATA[<6]]></name>
 <Placemark id="a&amp;b"><name><![CDATA[A &amp; ]] B]]>&nbsp;C & D</name>
 <description>One<br>two <a href="https://example.com">link</a></description>
 <gx:Track><when>2027-01-10</when><gx:coord>32.1 40.1 0</gx:coord><gx:coord>32,2 40,2 0</gx:coord></gx:Track>
@@ -71,3 +71,29 @@ test('a placemark too large for memory is rejected before its end', () => {
 
   expect(() => parseChunks(chunks)).toThrow('One shape in this file is too large');
 });
+
+test.each(['DBH <20', 'slope <= 5', '<![CDATA[DBH <20]]>'])('the "<" of %s is text', (text) => {
+  const [{ children }] = listElements(
+    `<kml><Placemark><name>${text}</name><Point/></Placemark></kml>`,
+  );
+
+  expect(children).toMatchObject([
+    { text: text.replace(/<!\[CDATA\[|]]>/g, '') },
+    { name: 'Point' },
+  ]);
+});
+
+test('a placemark that a tour changes is not a feature', () => {
+  const kml = '<kml><gx:Tour><Update><Change><Placemark/></Change></Update></gx:Tour></kml>';
+
+  expect(listElements(kml).map(({ name }) => name)).toEqual(['Tour']);
+});
+
+test.each(['name', 'description'])(
+  'a %s without an end tag does not absorb a placemark',
+  (name) => {
+    const kml = `<kml><Folder><${name}>Stands<Placemark/></Folder></kml>`;
+
+    expect(listElements(kml).map((element) => element.name)).toEqual(['Placemark', name]);
+  },
+);

@@ -1,17 +1,21 @@
-import { decodeHTMLStrict } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 
 import { IMPORT_LIMITS } from '../importLimits';
 import { ImportRejection, type RejectionReason } from '../importRejection';
+import { normalizeElementName } from './elementNames';
 import type { XmlElement } from './xmlElement';
+import { decodeEntities, escapeBareLessThan, restoreBareLessThan } from './xmlText';
 
 const CONTAINERS = new Set(['kml', 'Document', 'Folder']);
 const FEATURES = new Set(['Placemark', 'GroundOverlay', 'NetworkLink']);
+/** Tags inside these elements are HTML, and stay in the text. */
+const HTML_HOLDERS = new Set(['description', 'name', 'displayName', 'value', 'SimpleData']);
+const GEOMETRIES = new Set(['Point', 'LineString', 'Polygon', 'MultiGeometry']);
 const FOREIGN_ROOTS = new Map<string, RejectionReason>([
   ['gpx', 'gpxFile'],
   ['html', 'webPage'],
 ]);
-/** Unclosed tags such as `<br>` nest, so markup in a description has a higher depth limit. */
+/** Unclosed tags such as `<br>` nest, so HTML has a higher depth limit. */
 const MAX_MARKUP_DEPTH = 10_000;
 
 export type KmlEvent =
@@ -32,7 +36,10 @@ export class KmlParser {
   /** Text whose entities are not decoded yet, because one may span two chunks. */
   private undecodedText = '';
   private isInCdata = false;
-  /** The number of open HTML tags inside a description that is not wrapped in CDATA. */
+  /** A `<` that ended the last chunk. The next character decides whether it starts a tag. */
+  private pendingText = '';
+  private hasBareLessThan = false;
+  /** The number of open HTML tags that are not wrapped in CDATA. */
   private markupDepth = 0;
   private hasClosedRoot = false;
   private bufferedCharacterCount = 0;
@@ -58,7 +65,7 @@ export class KmlParser {
   /** Returns the events that `text` completes. */
   parseChunk(text: string): KmlEvent[] {
     this.bufferedCharacterCount += text.length;
-    this.parser.write(text);
+    this.writeText(this.pendingText + text);
     if (
       this.bufferedCharacterCount > IMPORT_LIMITS.maxPlacemarkCharacters ||
       this.bufferedElementCount > IMPORT_LIMITS.maxPlacemarkElements
@@ -79,6 +86,13 @@ export class KmlParser {
     if (!this.hasClosedRoot) throw new ImportRejection('notKml');
   }
 
+  private writeText(text: string): void {
+    this.pendingText = text.endsWith('<') ? '<' : '';
+    const xml = escapeBareLessThan(text);
+    this.hasBareLessThan ||= xml.length > text.length;
+    this.parser.write(this.pendingText === '' ? xml : xml.slice(0, -1));
+  }
+
   private getCurrentElement(): XmlElement | undefined {
     return this.openElements[this.openElements.length - 1];
   }
@@ -87,17 +101,27 @@ export class KmlParser {
     return this.openElements.length === this.containerDepth;
   }
 
+  /** A feature or geometry directly inside an HTML holder means that the holder lacks its end tag. */
+  private isHtmlTag(name: string): boolean {
+    return this.markupDepth > 0 || !(isStructural(name) || GEOMETRIES.has(name));
+  }
+
+  /** The placemarks of a tour are changes to other placemarks. */
+  private isInTour(): boolean {
+    return this.openElements[this.containerDepth]?.name === 'Tour';
+  }
+
   private openElement(qualifiedName: string, attributes: Record<string, string>): void {
     this.flushText();
     const parent = this.getCurrentElement();
-    if (parent?.name === 'description') {
+    if (parent !== undefined && HTML_HOLDERS.has(parent.name) && this.isHtmlTag(qualifiedName)) {
       if (++this.markupDepth > MAX_MARKUP_DEPTH) throw new ImportRejection('nestedTooDeeply');
       const href = attributes.href === undefined ? '' : ` href="${attributes.href}"`;
       parent.text += `<${qualifiedName}${href}>`;
       return;
     }
 
-    const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+    const name = normalizeElementName(qualifiedName, parent?.name);
     if (parent === undefined && !this.hasClosedRoot && !isStructural(name)) {
       throw new ImportRejection(FOREIGN_ROOTS.get(name.toLowerCase()) ?? 'notKml');
     }
@@ -131,7 +155,7 @@ export class KmlParser {
       this.events.push({ type: 'element', element });
       this.bufferedCharacterCount = 0;
       this.bufferedElementCount = 0;
-    } else if (FEATURES.has(element.name)) {
+    } else if (FEATURES.has(element.name) && !this.isInTour()) {
       // The feature is inside an unknown wrapper, or follows a placemark that lacks its end tag.
       this.events.push({ type: 'element', element });
     } else if (parent.name === 'Track') {
@@ -146,8 +170,8 @@ export class KmlParser {
   private addText(text: string): void {
     // Text between features is not kept.
     if (this.isAtContainerLevel()) this.bufferedCharacterCount = 0;
-    else if (this.isInCdata) this.getCurrentElement()!.text += text;
-    else this.undecodedText += text;
+    else if (!this.isInCdata) this.undecodedText += text;
+    else this.getCurrentElement()!.text += this.hasBareLessThan ? restoreBareLessThan(text) : text;
   }
 
   private flushText(): void {
@@ -159,11 +183,6 @@ export class KmlParser {
 
 function isStructural(name: string): boolean {
   return CONTAINERS.has(name) || FEATURES.has(name);
-}
-
-/** Decodes XML entities and the HTML ones that exporters also write. A bare `&` is kept. */
-export function decodeEntities(text: string): string {
-  return text.includes('&') ? decodeHTMLStrict(text) : text;
 }
 
 /** Rewrites the "lng lat altitude" of a `gx:coord` as "lng,lat,altitude". */

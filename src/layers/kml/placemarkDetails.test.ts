@@ -57,6 +57,7 @@ test.each([
     '<table><tr><th>Field</th><th>Value</th></tr><tr><td>A</td><td>1</td></tr><tr><td>B</td><td>2</td></tr></table>',
   ],
   ['row headers without end tags', '<TABLE><TR><TH>A:<TD>1<TR><TH>B:<TD><B>2</B></TABLE>'],
+  ['a table of only header cells', '<table><tr><th>A<th>1<tr><th>B<th>2</table>'],
   ['"name: value" lines', 'A: 1<br>B: 2'],
   ['"name = value" lines', '<B>A</B> = 1<BR><B>B</B> = 2'],
   ['a list', '<ul><li><strong>A:</strong> 1</li><li><strong>B:</strong> 2</li></ul>'],
@@ -116,3 +117,34 @@ test.each(['<b>112</b>', '<![CDATA[<b>112</b>]]>', '\n  112\n'])(
     expect((await importTestDocument(buildPlacemark(name))).features[0].name).toBe('112');
   },
 );
+
+test('a name keeps the text around and inside its markup', async () => {
+  const { features } = await importTestDocument(buildPlacemark('Stand <b>112</b><br>north'));
+
+  expect(features[0].name).toBe('Stand 112 north');
+});
+
+test.each(['Oak<br/>Beech', '<![CDATA[<b>Oak</b><br>Beech]]>'])(
+  'the value %s becomes plain text',
+  async (value) => {
+    expect((await importDetails(buildExtendedData({ Trees: value }))).rows).toEqual([
+      'Trees=Oak Beech',
+    ]);
+  },
+);
+
+test('pictures in a value are reported', async () => {
+  const data = buildExtendedData({ Photos: '<![CDATA[<img src="images/a.jpg" />]]>' });
+
+  expect((await importDetails(data)).noticeCounts).toEqual({ descriptionImage: 1 });
+});
+
+test('the fields of a KML 2.0 schema are attributes', async () => {
+  const schema = '<Schema name="S_stands" parent="Placemark"><SimpleField name="NAME"/></Schema>';
+
+  const { features } = await importTestDocument(
+    `${schema}<S_stands><NAME>Oak</NAME>${POINT}</S_stands>`,
+  );
+
+  expect(features[0].attributes).toEqual([{ name: 'NAME', value: 'Oak' }]);
+});

@@ -1,6 +1,6 @@
 import type { FeatureAttribute } from '../layerTypes';
 import type { Task } from '../timeSlicer';
-import { parseDescription, toPlainLine } from './description';
+import { containsHtml, convertHtmlToLine, parseDescription, toPlainLine } from './description';
 import { findChild, getChildText, type XmlElement } from './xmlElement';
 
 /** Standard KML fields that are listed with the attributes: title, element and its child. */
@@ -12,7 +12,7 @@ const STANDARD_FIELDS = [
   ['End', 'TimeSpan', 'end'],
 ] as const;
 
-/** Display names of `SimpleField` elements, by schema id and then by field name. */
+/** Titles of `SimpleField` elements, by schema id or name and then by field name. */
 export type SchemaTitles = Map<string, Map<string, string>>;
 
 interface PlacemarkDetails {
@@ -25,7 +25,8 @@ export function* readSchemaTitles(schema: XmlElement): Task<Map<string, string>>
   const titles = new Map<string, string>();
   for (const field of schema.children) {
     const title = yield* toPlainLine(getChildText(field, 'displayName'));
-    if (title !== '') titles.set(field.attributes.name ?? '', title);
+    const { name } = field.attributes;
+    if (name !== undefined) titles.set(name, title || name);
   }
   return titles;
 }
@@ -42,14 +43,16 @@ export function* readPlacemarkDetails(
   const attributes: FeatureAttribute[] = [];
   const extendedData = findChild(placemark, 'ExtendedData');
   if (extendedData) yield* appendExtendedData(attributes, extendedData, schemaTitles);
+  if (placemark.name !== 'Placemark') appendSchemaFields(attributes, placemark, schemaTitles);
   for (const [title, elementName, childName] of STANDARD_FIELDS) {
     const element = findChild(placemark, elementName);
     const value = childName === null ? element?.text.trim() : getChildText(element, childName);
     if (value) attributes.push({ name: title, value });
   }
+  const imageCount = yield* removeHtml(attributes);
 
   const html = getChildText(placemark, 'description');
-  if (html === '') return { attributes, description: '', imageCount: 0 };
+  if (html === '') return { attributes, description: '', imageCount };
   const description = yield* parseDescription(html);
   // Exporters repeat the attributes, and the name, in the description.
   const values = new Map(attributes.map((attribute) => [attribute.name, attribute.value]));
@@ -58,8 +61,34 @@ export function* readPlacemarkDetails(
       description.attributes.filter((attribute) => values.get(attribute.name) !== attribute.value),
     ),
     description: description.lines.filter((line) => line !== name).join('\n'),
-    imageCount: description.imageCount,
+    imageCount: imageCount + description.imageCount,
   };
+}
+
+/** In KML 2.0, a placemark is named after its `Schema`, and has the fields as its children. */
+function appendSchemaFields(
+  attributes: FeatureAttribute[],
+  placemark: XmlElement,
+  schemaTitles: SchemaTitles,
+): void {
+  const titles = schemaTitles.get(placemark.name);
+  for (const { name, text } of placemark.children) {
+    const title = titles?.get(name);
+    if (title !== undefined) attributes.push({ name: title, value: text.trim() });
+  }
+}
+
+/** Reduces HTML values, as My Maps and Avenza write them, to text. Returns their image count. */
+function* removeHtml(attributes: FeatureAttribute[]): Task<number> {
+  let totalImageCount = 0;
+  for (let index = 0; index < attributes.length; index++) {
+    const attribute = attributes[index]!;
+    if (!containsHtml(attribute.value)) continue;
+    const { line, imageCount } = yield* convertHtmlToLine(attribute.value);
+    attribute.value = line;
+    totalImageCount += imageCount;
+  }
+  return totalImageCount;
 }
 
 function* appendExtendedData(

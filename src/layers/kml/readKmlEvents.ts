@@ -1,6 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 
+import { REPLACEMENT_CHARACTER } from '../byteArrays';
 import type { ReadChunk } from '../source/sourceFile';
 import type { TimeSlicer } from '../timeSlicer';
 import { KmlParser, type KmlEvent } from './kmlParser';
@@ -8,7 +9,6 @@ import { KmlParser, type KmlEvent } from './kmlParser';
 const SLICE_BYTE_COUNT = 8192;
 /** Covers the XML declaration. Further on, a `meta` tag in a description would override it. */
 const SNIFFED_BYTE_COUNT = 100;
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** Decodes and parses a KML stream, and waits for `onEvents` before it reads on. */
 export async function readKmlEvents(

@@ -125,3 +125,65 @@ test('the main colour is the one that most features have', async () => {
 
   expect(layer.mainColor).toBe('#0000ff');
 });
+
+test.each(['0000ff', 'f0000ff', '0xff0000ff', '#ff0000'])('the colour %s is red', async (color) => {
+  const style = await importInlineStyle(`<LineStyle><color>${color}</color></LineStyle>`);
+
+  expect(style.stroke).toBe('#ff0000');
+});
+
+test('a width and a scale can have a decimal comma', async () => {
+  const style = await importInlineStyle(
+    '<LineStyle><width>2,5</width></LineStyle><IconStyle><scale>0,8</scale></IconStyle>',
+  );
+
+  expect(style).toEqual({ strokeWidth: 2.5 });
+});
+
+test('a pin of Google Earth on the web has the colour in its address', async () => {
+  const href = 'https://earth.google.com/earth/rpc/cc/icon?color=1976d2&amp;id=2000';
+
+  const style = await importInlineStyle(`<IconStyle><Icon><href>${href}</href></Icon></IconStyle>`);
+
+  expect(style.pointColor).toBe('#1976d2');
+});
+
+test.each([
+  ['a colour does not switch the fill on', `<color>${BLUE}</color>`, 0],
+  ['the fill is switched on with its shared opacity', '<fill>1</fill>', 0.5],
+])('in an inline style, %s', async (_, inlineValues, expected) => {
+  const [style] = await importStyles(
+    '<Style id="stand"><PolyStyle><color>800000ff</color><fill>0</fill></PolyStyle></Style>' +
+      buildStyledLine('stand', `<Style><PolyStyle>${inlineValues}</PolyStyle></Style>`),
+  );
+
+  expect(style.fillOpacity).toBe(expected);
+});
+
+test.each([
+  ['a second inline style', `<Style><PolyStyle/></Style>${buildLineStyle('', RED)}`],
+  [
+    'an inline cascading style',
+    `<gx:CascadingStyle>${buildLineStyle('', RED)}</gx:CascadingStyle>`,
+  ],
+])('%s is applied', async (_, inlineStyles) => {
+  const [style] = await importStyles(buildPlacemark('Road', inlineStyles + LINE));
+
+  expect(style.stroke).toBe('#ff0000');
+});
+
+test('an id that is defined again keeps its earlier style for earlier placemarks', async () => {
+  const body = [RED, BLUE].map((color) => buildLineStyle('road', color) + buildStyledLine('road'));
+
+  const styles = await importStyles(body.join(''));
+
+  expect(styles.map(({ stroke }) => stroke)).toEqual(['#ff0000', '#0000ff']);
+});
+
+test('a reference can have percent escapes', async () => {
+  const [style] = await importStyles(
+    buildLineStyle('haul road', RED) + buildStyledLine('haul%20road'),
+  );
+
+  expect(style.stroke).toBe('#ff0000');
+});

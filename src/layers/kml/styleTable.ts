@@ -1,4 +1,5 @@
-import { convertStyle, keepDrawnSubstyles, type ConvertedStyle } from './featureStyle';
+import { decodePercentEscapes, getBaseName } from '../source/sourceFile';
+import { convertStyle, mergeDrawnSubstyles, type ConvertedStyle } from './featureStyle';
 import { findChild, getChildText, type XmlElement } from './xmlElement';
 
 /** Bounds a chain of `StyleMap` references, which may be circular. */
@@ -9,6 +10,7 @@ const EMPTY_STYLE: ConvertedStyle = {};
 /** The shared styles of one KML `Document`. Merged files repeat ids across their documents. */
 export interface StyleScope {
   id: number;
+  fileName: string;
   parent: StyleScope | null;
   definitions: Map<string, StyleDefinition>;
 }
@@ -17,6 +19,8 @@ export interface StyleScope {
 interface StyleDefinition {
   scope: StyleScope;
   referencedId: string | null;
+  /** The file name of a reference such as "styles.kml#road", or an empty string. */
+  referencedFileName: string;
   overrides: ConvertedStyle;
 }
 
@@ -30,12 +34,13 @@ export class StyleTable {
   private readonly entries: StyleDefinition[] = [];
   private readonly entryIndices = new Map<string, number>();
   private readonly definitionsOfAllScopes = new Map<string, StyleDefinition>();
+  private readonly definitionsByFileAndId = new Map<string, StyleDefinition>();
   private readonly convertedStyles = new Map<string, ConvertedStyle>();
   private scopeCount = 0;
   private readonly referencedFiles = new Set<string>();
 
-  createScope(parent: StyleScope | null): StyleScope {
-    return { id: this.scopeCount++, parent, definitions: new Map() };
+  createScope(fileName: string, parent: StyleScope | null = null): StyleScope {
+    return { id: this.scopeCount++, fileName, parent, definitions: new Map() };
   }
 
   /** Registers a `Style`, a `StyleMap` or Google Earth's `gx:CascadingStyle` under its id. */
@@ -44,10 +49,11 @@ export class StyleTable {
     if (id === undefined) return;
     const definition: StyleDefinition =
       element.name === 'Style'
-        ? { scope, referencedId: null, overrides: this.convertCached(element) }
+        ? createFinalDefinition(scope, this.convertCached([element]))
         : this.readDefinition(scope, getNormalPair(element) ?? element);
     scope.definitions.set(getStyleId(id), definition);
     this.definitionsOfAllScopes.set(getStyleId(id), definition);
+    this.definitionsByFileAndId.set(getFileAndIdKey(scope.fileName, getStyleId(id)), definition);
   }
 
   getStyleIndex(scope: StyleScope, placemark: XmlElement): number {
@@ -55,11 +61,16 @@ export class StyleTable {
     const inlineStyle = findChild(placemark, 'Style');
     if (inlineStyle) this.addSharedStyle(scope, inlineStyle);
 
-    const definition = this.readDefinition(scope, placemark);
-    // Files with one shared style per placemark collapse to their few distinct values.
-    const key = isSettled(definition)
-      ? JSON.stringify(this.resolveDefinition(definition).style)
-      : `${scope.id} ${definition.referencedId} ${JSON.stringify(definition.overrides)}`;
+    let definition = this.readDefinition(scope, placemark);
+    // A settled style is resolved now, since a later folder may define its id again. Files with
+    // one shared style per placemark thereby collapse to their few distinct values.
+    if (isSettled(definition)) {
+      definition = createFinalDefinition(scope, this.resolveDefinition(definition).style);
+    }
+    const { referencedId, referencedFileName, overrides } = definition;
+    const reference =
+      referencedId === null ? '' : `${scope.id} ${referencedFileName}#${referencedId}`;
+    const key = reference + JSON.stringify(overrides);
     if (!this.entryIndices.has(key)) {
       this.entryIndices.set(key, this.entries.length);
       this.entries.push(definition);
@@ -81,20 +92,24 @@ export class StyleTable {
   private readDefinition(scope: StyleScope, owner: XmlElement): StyleDefinition {
     const pair = getNormalPair(findChild(owner, 'StyleMap'));
     const url = getChildText(pair, 'styleUrl') || getChildText(owner, 'styleUrl');
-    const style = findChild(owner, 'Style') ?? findChild(pair, 'Style');
-    if (url.indexOf('#') > 0) this.referencedFiles.add(url.slice(0, url.indexOf('#')));
+    const href = url.slice(0, Math.max(url.indexOf('#'), 0));
+    if (href !== '') this.referencedFiles.add(href);
+    const styles = listInlineStyles(owner, pair);
     return {
       scope,
       referencedId: url === '' ? null : getStyleId(url),
-      overrides: style ? this.convertCached(style) : EMPTY_STYLE,
+      referencedFileName: href === '' ? '' : getBaseName(decodePercentEscapes(href)),
+      overrides: styles.length > 0 ? this.convertCached(styles) : EMPTY_STYLE,
     };
   }
 
   private resolveDefinition(definition: StyleDefinition, depth = 0): ResolvedStyle {
-    const { scope, referencedId, overrides } = definition;
+    const { scope, referencedId, referencedFileName, overrides } = definition;
     if (referencedId === null) return { style: overrides, isReferenceMissing: false };
     const referenced =
-      findInScopes(scope, referencedId) ?? this.definitionsOfAllScopes.get(referencedId);
+      this.definitionsByFileAndId.get(getFileAndIdKey(referencedFileName, referencedId)) ??
+      findInScopes(scope, referencedId) ??
+      this.definitionsOfAllScopes.get(referencedId);
     if (!referenced || depth === MAX_REFERENCE_DEPTH) {
       return { style: overrides, isReferenceMissing: overrides === EMPTY_STYLE };
     }
@@ -103,8 +118,8 @@ export class StyleTable {
   }
 
   /** QGIS repeats the same inline style in every placemark, and conversion is the slow step. */
-  private convertCached(element: XmlElement): ConvertedStyle {
-    const drawnStyle = keepDrawnSubstyles(element);
+  private convertCached(styles: XmlElement[]): ConvertedStyle {
+    const drawnStyle = mergeDrawnSubstyles(styles);
     const key = JSON.stringify(drawnStyle);
     if (this.convertedStyles.size > MAX_CACHED_STYLE_COUNT) this.convertedStyles.clear();
     const style = this.convertedStyles.get(key) ?? convertStyle(drawnStyle);
@@ -113,8 +128,24 @@ export class StyleTable {
   }
 }
 
+function createFinalDefinition(scope: StyleScope, style: ConvertedStyle): StyleDefinition {
+  return { scope, referencedId: null, referencedFileName: '', overrides: style };
+}
+
 function getStyleId(url: string): string {
-  return url.slice(url.indexOf('#') + 1).trim();
+  const id = url.slice(url.indexOf('#') + 1).trim();
+  return id.includes('%') ? decodePercentEscapes(id) : id;
+}
+
+function getFileAndIdKey(fileName: string, id: string): string {
+  return `${fileName.toLowerCase()}#${id}`;
+}
+
+/** Some exporters write one `Style` for the line and another for the fill. */
+function listInlineStyles(owner: XmlElement, normalPair: XmlElement | undefined): XmlElement[] {
+  if (findChild(owner, 'Style')) return owner.children.filter(({ name }) => name === 'Style');
+  const style = findChild(normalPair ?? findChild(owner, 'CascadingStyle'), 'Style');
+  return style ? [style] : [];
 }
 
 function getNormalPair(styleMap: XmlElement | undefined): XmlElement | undefined {
@@ -128,8 +159,10 @@ function findInScopes(scope: StyleScope | null, id: string): StyleDefinition | u
 }
 
 /** Whether every reference is already defined in its own scope, where nothing can shadow it. */
-function isSettled({ scope, referencedId }: StyleDefinition, depth = 0): boolean {
+function isSettled(definition: StyleDefinition, depth = 0): boolean {
+  const { scope, referencedId, referencedFileName } = definition;
   if (referencedId === null) return true;
+  if (referencedFileName !== '') return false;
   const referenced = scope.definitions.get(referencedId);
   return !!referenced && depth < MAX_REFERENCE_DEPTH && isSettled(referenced, depth + 1);
 }

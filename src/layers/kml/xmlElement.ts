@@ -19,13 +19,7 @@ export function findChild(parent: XmlElement | undefined, name: string): XmlElem
 
 /** Returns the trimmed text of the first child called `name`, or an empty string. */
 export function getChildText(parent: XmlElement | undefined, name: string): string {
-  const child = findChild(parent, name);
-  return child === undefined ? '' : getText(child);
-}
-
-/** Falls back to the descendants' text, for markup such as `<name><b>112</b></name>`. */
-function getText(element: XmlElement): string {
-  return element.text.trim() || element.children.map(getText).join(' ');
+  return findChild(parent, name)?.text.trim() ?? '';
 }
 
 /** Returns `NaN` if the child is missing or not a number. Accepts a decimal comma. */

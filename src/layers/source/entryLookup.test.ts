@@ -26,3 +26,11 @@ test.each([
 test('a file name that two entries share matches neither', () => {
   expect(findEntryPath('plan/doc.kml', 'C:\\Maps\\roads.kml')).toBeUndefined();
 });
+
+test('a link to a missing file does not match the entry that holds it', () => {
+  expect(findEntryPath('plan/doc.kml', '../east/doc.kml')).toBeUndefined();
+});
+
+test('a missing file does not match another name in a non-Latin script', () => {
+  expect(createEntryLookup(['doc.kml', 'логотип.png'])('doc.kml', 'карта.png')).toBeUndefined();
+});

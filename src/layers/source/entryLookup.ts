@@ -1,4 +1,5 @@
-import { getBaseName } from './sourceFile';
+import { REPLACEMENT_CHARACTER } from '../byteArrays';
+import { decodePercentEscapes, getBaseName } from './sourceFile';
 
 /** Returns the entry path that `href` names from the entry at `sourcePath`. */
 type FindEntryPath = (sourcePath: string, href: string) => string | undefined;
@@ -18,11 +19,14 @@ export function createEntryLookup(paths: readonly string[]): FindEntryPath {
   return (sourcePath, href) => {
     const directory = sourcePath.slice(0, -getBaseName(sourcePath).length);
     const decodedHref = decodePercentEscapes(href.replace(/[?#].*/, ''));
+    const fileName = normalizePath(getBaseName(decodedHref));
+    const namesake = byFileName.get(fileName) ?? byFileName.get(maskNonAscii(fileName));
     return (
       byPath.get(normalizePath(directory + decodedHref)) ??
       byPath.get(normalizePath(directory + href)) ??
       byPath.get(normalizePath(decodedHref)) ??
-      byFileName.get(getFileNameKey(decodedHref))
+      // A link to "../north/doc.kml" does not mean the doc.kml that holds it.
+      (namesake === sourcePath ? undefined : namesake)
     );
   };
 }
@@ -36,19 +40,12 @@ function normalizePath(path: string): string {
   return segments.join('/');
 }
 
-/** Windows writes entry names in a local code page, so only their ASCII letters are reliable. */
+/** Of an entry name in a local code page, as Windows writes it, only the ASCII letters are reliable. */
 function getFileNameKey(path: string): string {
-  return getBaseName(path)
-    .normalize('NFC')
-    .replace(/[^ -~]+/g, '?')
-    .toLowerCase();
+  const fileName = normalizePath(getBaseName(path));
+  return fileName.includes(REPLACEMENT_CHARACTER) ? maskNonAscii(fileName) : fileName;
 }
 
-function decodePercentEscapes(href: string): string {
-  try {
-    return decodeURIComponent(href);
-  } catch {
-    // The percent sign is part of the name, as in "slope 30%.png".
-    return href;
-  }
+function maskNonAscii(fileName: string): string {
+  return fileName.replace(/[^ -~]+/g, '?');
 }

@@ -3,8 +3,8 @@ import JSZip from 'jszip';
 
 import { getErrorMessage } from '@/domain/errors';
 
-import { hasSignature } from '../byteArrays';
-import { ImportRejection } from '../importRejection';
+import { hasSignature, REPLACEMENT_CHARACTER } from '../byteArrays';
+import { ImportRejection, type RejectionReason } from '../importRejection';
 import { createEntryLookup } from './entryLookup';
 import { getDeclaredSize, openEntryStream, type ZipEntry } from './entryStream';
 import type { ReadMeter } from './readMeter';
@@ -50,18 +50,31 @@ export async function openKmzArchive(bytes: Uint8Array, meter: ReadMeter): Promi
 }
 
 async function loadEntries(bytes: Uint8Array): Promise<ZipEntry[]> {
-  const nameDecoder = new TextDecoder();
   try {
-    const zip = await JSZip.loadAsync(bytes, {
-      // jszip's decoder swallows the ASCII letters that follow a byte of a local code page.
-      decodeFileName: (name) => nameDecoder.decode(name as Uint8Array),
-    });
+    const zip = await JSZip.loadAsync(bytes, { decodeFileName: createNameDecoder() });
     const entries = Object.values(zip.files) as ZipEntry[];
     return entries.filter(({ dir, name }) => !dir && !MAC_METADATA_PATH.test(name));
   } catch (error) {
-    const isEncrypted = /encrypted/i.test(getErrorMessage(error));
-    throw new ImportRejection(isEncrypted ? 'encrypted' : 'damaged', { cause: error });
+    throw new ImportRejection(getLoadFailureReason(getErrorMessage(error)), { cause: error });
   }
+}
+
+/** jszip's own decoder swallows the ASCII letters that follow a byte of a local code page. */
+function createNameDecoder(): JSZip.JSZipLoadOptions['decodeFileName'] {
+  const decoder = new TextDecoder();
+  const nameCounts = new Map<string, number>();
+  return (bytes) => {
+    const name = decoder.decode(bytes as Uint8Array);
+    const count = (nameCounts.get(name) ?? 0) + 1;
+    nameCounts.set(name, count);
+    // Names that differ only in unreadable letters stay distinct, or jszip would keep one entry.
+    return name.replace(REPLACEMENT_CHARACTER, REPLACEMENT_CHARACTER.repeat(count));
+  };
+}
+
+function getLoadFailureReason(jszipMessage: string): RejectionReason {
+  if (/encrypted/i.test(jszipMessage)) return 'encrypted';
+  return /compression .* unknown/.test(jszipMessage) ? 'unsupportedCompression' : 'damaged';
 }
 
 /** The main file is the least deeply nested one, with doc.kml before the others at its depth. */

@@ -16,3 +16,12 @@ export function isRemoteHref(href: string): boolean {
 export function getBaseName(path: string): string {
   return path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1);
 }
+
+export function decodePercentEscapes(href: string): string {
+  try {
+    return decodeURIComponent(href);
+  } catch {
+    // The percent sign is part of the name, as in "slope 30%.png".
+    return href;
+  }
+}
