@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { cloneElement, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { COLORS, RADIUS, SPACING, TONES } from '@/constants/theme';
@@ -52,12 +52,16 @@ export function Button({
   );
 }
 
-/** Lays buttons out side by side, in equal widths. */
-export function ButtonRow({ children }: { children: [ReactElement, ReactElement] }): ReactElement {
+/** Lays buttons out side by side, in equal sizes. */
+export function ButtonRow({
+  children,
+}: {
+  children: [ReactElement<ButtonProps>, ReactElement<ButtonProps>];
+}): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={styles.cell}>{children[0]}</View>
-      <View style={styles.cell}>{children[1]}</View>
+      {cloneElement(children[0], { style: styles.rowButton })}
+      {cloneElement(children[1], { style: styles.rowButton })}
     </View>
   );
 }
@@ -75,6 +79,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  rowButton: { flex: 1, paddingHorizontal: SPACING.xs },
 });

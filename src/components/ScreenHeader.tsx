@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { GrowthRings } from './GrowthRings';
 import { IconButton } from './IconButton';
 
+/** React Native ignores `minimumFontScale`, so a longer title would shrink to as little as 4 pt. */
+export const MAX_SHRINKING_TITLE_LENGTH = 20;
+
 interface ScreenHeaderProps {
   title: string;
   /** The small line above the title. */
@@ -27,6 +30,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isTitleLong = title.length > MAX_SHRINKING_TITLE_LENGTH;
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.md }]}>
       <GrowthRings size={240} style={{ right: -70, top: insets.top - 90 }} />
@@ -41,12 +45,11 @@ export function ScreenHeader({
             </AppText>
           )}
           <AppText
-            variant="title"
+            variant={isTitleLong ? 'rowTitle' : 'title'}
             color={COLORS.onPrimary}
             role="heading"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.7}
+            numberOfLines={isTitleLong ? 2 : 1}
+            adjustsFontSizeToFit={!isTitleLong}
           >
             {title}
           </AppText>

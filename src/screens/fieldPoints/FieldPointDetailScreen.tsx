@@ -13,7 +13,7 @@ import { AddPhotoSheet } from '@/components/photos/AddPhotoSheet';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
 import { ReadOnlyNotice } from '@/components/ReadOnlyNotice';
 import { Screen, ScrollBody } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { MAX_SHRINKING_TITLE_LENGTH, ScreenHeader } from '@/components/ScreenHeader';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { formatDateTime, joinLabels } from '@/domain/format';
 import { canDeleteRecord, canEditRecord } from '@/domain/permissions';
@@ -24,8 +24,6 @@ import { useRecord } from '@/hooks/useRecords';
 import { useTeam } from '@/hooks/useTeam';
 
 const RECORD_NAME = 'field point';
-/** The header truncates a longer label on a small phone, so a card repeats it in full. */
-const MAX_HEADER_LABEL_LENGTH = 12;
 
 export function FieldPointDetailScreen({
   navigation,
@@ -41,7 +39,8 @@ export function FieldPointDetailScreen({
 
   if (!point) return <MissingRecordScreen recordName={RECORD_NAME} />;
   const { label, note, position } = point;
-  const isLabelLong = label.length > MAX_HEADER_LABEL_LENGTH;
+  // The header may truncate a long label, so a card repeats it in full.
+  const isLabelLong = label.length > MAX_SHRINKING_TITLE_LENGTH;
 
   function showOnMap(): void {
     navigation.popTo('Tabs', { screen: 'Map', params: { center: { ...position } } });

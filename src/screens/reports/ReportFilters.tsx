@@ -7,6 +7,7 @@ import { DateField } from '@/components/DateField';
 import { FilterChip } from '@/components/FilterChip';
 import { CompartmentFilterChip } from '@/components/StackFilterChips';
 import type { CalendarDay } from '@/domain/calendarDays';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import {
   type DayRange,
   getPresetRange,
@@ -35,6 +36,7 @@ interface ReportFiltersProps {
 
 export function ReportFilters({ selection, today, onChange }: ReportFiltersProps): ReactElement {
   const { period, compartmentId } = selection;
+  const isRow = !useHasLargeText();
   const customRange = typeof period === 'object' ? period : null;
 
   function selectPeriod(option: PeriodPreset | 'custom' | null): void {
@@ -47,7 +49,7 @@ export function ReportFilters({ selection, today, onChange }: ReportFiltersProps
       <DateField
         label={label}
         value={range[end]}
-        style={styles.dateField}
+        style={isRow && styles.dateField}
         onChange={(day) => onChange({ compartmentId, period: setRangeEnd(range, end, day) })}
       />
     );
@@ -69,7 +71,7 @@ export function ReportFilters({ selection, today, onChange }: ReportFiltersProps
         />
       </ChipRow>
       {customRange && (
-        <Card style={styles.dateFields}>
+        <Card style={isRow && styles.dateFields}>
           {renderRangeEnd('From', customRange, 'firstDay')}
           {renderRangeEnd('To', customRange, 'lastDay')}
         </Card>

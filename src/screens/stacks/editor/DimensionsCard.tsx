@@ -1,16 +1,14 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { SpokenField } from '@/components/SpokenField';
 import { SPACING } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { StackDiagram, type StackDimension } from './StackDiagram';
 import type { StackForm } from './useStackForm';
-
-/** Above this scale, three fields side by side would cut off their digits. */
-const MAX_FONT_SCALE_FOR_ROW = 1.1;
 
 const FIELDS = [
   { name: 'lengthM', label: 'Length', flex: 1.18 },
@@ -21,7 +19,8 @@ const FIELDS = [
 export function DimensionsCard({ form }: { form: StackForm }): ReactElement {
   const [focusedDimension, setFocusedDimension] = useState<StackDimension | null>(null);
   const inputs = useRef<(TextInput | null)[]>([]);
-  const isRow = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_ROW;
+  // With large text, three fields side by side would cut off their digits.
+  const isRow = !useHasLargeText();
 
   return (
     <Card title="Dimensions" accessory={<AppText variant="secondary">in metres</AppText>}>
