@@ -14,7 +14,7 @@ interface Deletion {
   message: string;
 }
 
-/** Returns a function that confirms, deletes the screen's record and closes the screen. */
+/** Returns a function that confirms, closes the screen and deletes the screen's record. */
 export function useDeleteRecord(): (deletion: Deletion) => Promise<void> {
   const navigation = useNavigation();
   const { records } = useTeamSession();
@@ -23,9 +23,10 @@ export function useDeleteRecord(): (deletion: Deletion) => Promise<void> {
   return async ({ collection, id, recordName, message }) => {
     const title = `Delete ${recordName}?`;
     if (!(await confirm({ title, message, confirmLabel: 'Delete', isDestructive: true }))) return;
+    // Closed first, or the screen would show "This record was deleted" while it slides away.
+    navigation.goBack();
     try {
       await records.deleteRecord(collection, id);
-      navigation.goBack();
       toast.showSuccess(`Deleted ${recordName}`);
     } catch (error) {
       toast.showError(`Could not delete ${recordName}.`, error);

@@ -50,6 +50,33 @@ test('a confirmed delete removes the stack from the list', async () => {
   expect(screen.getByText(/^No stacks yet/)).toBeOnTheScreen();
 });
 
+test('the screen closes before the delete is stored, and so never shows it as missing', async () => {
+  const { services } = await openStack(buildStack());
+  jest.spyOn(services.storage, 'multiSet').mockReturnValue(new Promise(() => {}));
+  await pressControl('Delete stack');
+  await pressControl('Delete');
+
+  expect(screen.queryByLabelText('Delete stack')).toBeNull();
+});
+
+test('a failed delete is reported and keeps the stack in the list', async () => {
+  const { services } = await openStack(buildStack());
+  services.storage.writeError = new Error('Disk full');
+  await pressControl('Delete stack');
+  await pressControl('Delete');
+
+  expect(screen.getByText(/^Could not delete stack A-1/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Stack A-1,/)).toBeOnTheScreen();
+});
+
+test('a long stack number wraps in the header and does not shrink', async () => {
+  const number = 'ALADAĞ-2027/NORTH-LANDING-0001';
+  await renderTeam({ records: { stacks: [buildStack({ number })] } });
+  await pressControl(/^Stack ALADAĞ/);
+
+  expect(screen.getByRole('heading', { name: number })).toHaveProp('adjustsFontSizeToFit', false);
+});
+
 test('a cancelled delete keeps the stack', async () => {
   await openStack(buildStack());
   await pressControl('Delete stack');
