@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { type CalendarDay, formatCalendarDay } from '@/domain/calendarDays';
 import { useServices } from '@/hooks/useServices';
@@ -18,11 +18,6 @@ export function DateField({ label, value, onChange, style }: DateFieldProps): Re
   const { DatePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   function selectDay(day: CalendarDay): void {
     setIsPickerOpen(false);
     onChange(day);
@@ -30,7 +25,11 @@ export function DateField({ label, value, onChange, style }: DateFieldProps): Re
 
   return (
     <View style={style}>
-      <SelectField label={label} value={formatCalendarDay(value)} onPress={openPicker} />
+      <SelectField
+        label={label}
+        value={formatCalendarDay(value)}
+        onPress={() => setIsPickerOpen(true)}
+      />
       {isPickerOpen && (
         <DatePicker
           title={label}

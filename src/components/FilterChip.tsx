@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
@@ -26,6 +27,12 @@ export function FilterChip<Value extends string>({
 }: FilterChipProps<Value>): ReactElement {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerVisible(true);
+  }
+
   return (
     <>
       <Chip
@@ -34,7 +41,7 @@ export function FilterChip<Value extends string>({
         label={selectedOption?.label ?? label}
         accessibilityLabel={`${label}: ${selectedOption?.label ?? clearLabel}`}
         isSelected={value !== null}
-        onPress={() => setIsPickerVisible(true)}
+        onPress={openPicker}
       />
       <PickerSheet<Value | typeof NO_FILTER>
         title={label}

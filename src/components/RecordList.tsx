@@ -32,6 +32,8 @@ export function RecordList<Item extends { id: string }>({
       ListFooterComponent={<View style={styles.footer} />}
       windowSize={RENDERED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
+      // The keyboard of a search field covers the last results.
+      keyboardDismissMode="on-drag"
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { COLORS, SPACING } from '@/constants/theme';
 
@@ -23,11 +23,17 @@ export function SelectField({
   onPress,
   ...frameProps
 }: SelectFieldProps): ReactElement {
+  function openPicker(): void {
+    // Otherwise the last text field keeps the focus, and the form scrolls back to it afterwards.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FieldFrame {...frameProps}>
       <Touchable
         aria-label={`${frameProps.label}: ${value || placeholder}`}
-        onPress={() => onPress()}
+        onPress={openPicker}
         style={[styles.button, !frameProps.accessory && styles.trailingPadding]}
       >
         {icon && <Icon name={icon} size={20} color={COLORS.textSecondary} />}

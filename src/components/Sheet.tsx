@@ -4,11 +4,18 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '@/constants/theme';
-import { useModalBackHandler } from '@/hooks/useFeedback';
+import { useConfirm, useModalBackHandler } from '@/hooks/useFeedback';
+import { DISCARD_CONFIRMATION } from '@/hooks/useUnsavedChangesPrompt';
 
 import { FeedbackHost } from './feedback/FeedbackHost';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { VoiceBanner } from './voice/VoiceBanner';
+
+interface SheetProps extends SheetPanelProps {
+  isVisible: boolean;
+  /** Asks before the user closes the sheet. */
+  hasChanges?: boolean;
+}
 
 /**
  * A modal bottom sheet. Its content is unmounted while it is hidden.
@@ -18,11 +25,19 @@ import { VoiceBanner } from './voice/VoiceBanner';
  */
 export function Sheet({
   isVisible,
+  hasChanges = false,
+  onClose,
   style,
   ...panelProps
-}: SheetPanelProps & { isVisible: boolean }): ReactElement | null {
+}: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const handleBackButton = useModalBackHandler(panelProps.onClose);
+  const confirm = useConfirm();
+  const handleBackButton = useModalBackHandler(requestClose);
+
+  async function requestClose(): Promise<void> {
+    if (!hasChanges || (await confirm(DISCARD_CONFIRMATION))) onClose();
+  }
+
   if (!isVisible) return null;
 
   return (
@@ -35,16 +50,19 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset, so the panel's padding for it goes behind the keyboard.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { paddingTop: insets.top + SPACING.xxl }]}
       >
         <Pressable
           accessible={false}
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={panelProps.onClose}
+          onPress={requestClose}
         />
         <SheetPanel
           {...panelProps}
+          onClose={requestClose}
           style={[{ paddingBottom: insets.bottom + SPACING.lg }, style]}
         />
       </KeyboardAvoidingView>

@@ -1,9 +1,9 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
-  PanResponder,
   StyleSheet,
   View,
+  type GestureResponderEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -13,7 +13,6 @@ import { COLORS, RADIUS, SCREEN_MARGIN, SHADOWS, SPACING } from '@/constants/the
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-const DRAG_START_DISTANCE = 8;
 const DRAG_CLOSE_DISTANCE = 72;
 
 export interface SheetPanelProps {
@@ -39,23 +38,31 @@ export function SheetPanel({
   style,
 }: SheetPanelProps): ReactElement {
   const [dragOffset] = useState(() => new Animated.Value(0));
-  const dragResponder = useMemo(
-    () =>
-      PanResponder.create({
-        onStartShouldSetPanResponder: () => true,
-        onMoveShouldSetPanResponder: (_, { dy }) => dy > DRAG_START_DISTANCE,
-        onPanResponderMove: (_, { dy }) => dragOffset.setValue(Math.max(0, dy)),
-        onPanResponderTerminate: () => dragOffset.setValue(0),
-        onPanResponderRelease: (_, { dy }) => {
-          dragOffset.setValue(0);
-          if (dy > DRAG_CLOSE_DISTANCE) onClose();
-        },
-      }),
-    [dragOffset, onClose],
-  );
+  // A `PanResponder` would lose the distance when a render, such as for a GPS fix, replaces it.
+  const dragStartY = useRef(0);
+
+  function startDrag({ nativeEvent }: GestureResponderEvent): void {
+    dragStartY.current = nativeEvent.pageY;
+  }
+
+  function getDragDistance({ nativeEvent }: GestureResponderEvent): number {
+    return Math.max(0, nativeEvent.pageY - dragStartY.current);
+  }
+
+  function endDrag(event: GestureResponderEvent): void {
+    dragOffset.setValue(0);
+    if (getDragDistance(event) > DRAG_CLOSE_DISTANCE) onClose();
+  }
+
   return (
     <Animated.View style={[styles.panel, style, { transform: [{ translateY: dragOffset }] }]}>
-      <View {...dragResponder.panHandlers}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={startDrag}
+        onResponderMove={(event) => dragOffset.setValue(getDragDistance(event))}
+        onResponderRelease={endDrag}
+        onResponderTerminate={() => dragOffset.setValue(0)}
+      >
         <View style={styles.handle} />
         <View style={styles.header}>
           {leading}

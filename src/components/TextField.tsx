@@ -50,6 +50,8 @@ export function TextField({
       <TextInput
         aria-label={label}
         inputMode={isNumeric ? 'decimal' : undefined}
+        // The default would close the keyboard just before the next field opens it.
+        submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
         selectTextOnFocus={isNumeric}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={COLORS.placeholder}

@@ -25,13 +25,13 @@ export function AuthLayout({ title, serviceError, children }: AuthLayoutProps): 
   const isOnline = useIsOnline();
   const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_TAGLINE;
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       <GrowthRings size={620} style={styles.rings} />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
+        contentContainerStyle={styles.content}
       >
         <View style={styles.brand}>
           <View style={isCompact ? styles.compactMark : styles.mark}>

@@ -85,8 +85,7 @@ export function FieldPointForm(props: FieldPointFormProps): ReactElement {
             input={{ kind: 'dictation' }}
             label="Label"
             placeholder="What is here?"
-            returnKeyType="next"
-            submitBehavior="submit"
+            enterKeyHint="next"
             onSubmitEditing={() => noteInput.current?.focus()}
           />
           <ChipRow>

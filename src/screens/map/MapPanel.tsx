@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SheetPanel, type SheetPanelProps } from '@/components/SheetPanel';
-import { COLORS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { COLORS, SPACING } from '@/constants/theme';
 
 interface MapPanelProps extends SheetPanelProps {
   /** Returns to the panel that opened this one. */
@@ -37,18 +37,4 @@ export function MapPanel({ onBack, ...panelProps }: MapPanelProps): ReactElement
   return <SheetPanel leading={backButton} {...panelProps} />;
 }
 
-/** The part of a panel that scrolls, between its header and its buttons. */
-export function PanelBody({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView style={styles.scrollView} contentContainerStyle={styles.body}>
-      {children}
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  backButton: { marginHorizontal: -SPACING.md },
-  // It spans the panel's padding, so that rows of chips can scroll to the screen's edges.
-  scrollView: { marginHorizontal: -SCREEN_MARGIN },
-  body: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
-});
+const styles = StyleSheet.create({ backButton: { marginHorizontal: -SPACING.md } });

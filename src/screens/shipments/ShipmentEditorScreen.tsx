@@ -87,7 +87,6 @@ export function ShipmentEditorScreen({
             label="Vehicle plate"
             autoCapitalize="characters"
             enterKeyHint="next"
-            submitBehavior="submit"
             onSubmitEditing={() => destinationRef.current?.focus()}
           />
           <RecentValueField

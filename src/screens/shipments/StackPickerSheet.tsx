@@ -107,26 +107,24 @@ function StackPicker({ selection, onClose }: StackPickerProps): ReactElement {
         <RecordList
           items={stacks}
           header={
-            !isKeyboardVisible && (
-              <ChipRow>
-                {availableIds.length > 1 && (
-                  <Chip
-                    label={`All ${formatNumber(availableIds.length)}`}
-                    icon={areAllChosen ? 'checkbox' : 'square-outline'}
-                    isSelected={areAllChosen}
-                    onPress={() => toggleStacks(availableIds, !areAllChosen)}
-                  />
-                )}
-                <CompartmentFilterChip
-                  value={filter.compartmentId}
-                  onChange={(compartmentId) => setFilter({ ...filter, compartmentId })}
+            <ChipRow>
+              {availableIds.length > 1 && (
+                <Chip
+                  label={`All ${formatNumber(availableIds.length)}`}
+                  icon={areAllChosen ? 'checkbox' : 'square-outline'}
+                  isSelected={areAllChosen}
+                  onPress={() => toggleStacks(availableIds, !areAllChosen)}
                 />
-                <ProductFilterChip
-                  value={filter.productType}
-                  onChange={(productType) => setFilter({ ...filter, productType })}
-                />
-              </ChipRow>
-            )
+              )}
+              <CompartmentFilterChip
+                value={filter.compartmentId}
+                onChange={(compartmentId) => setFilter({ ...filter, compartmentId })}
+              />
+              <ProductFilterChip
+                value={filter.productType}
+                onChange={(productType) => setFilter({ ...filter, productType })}
+              />
+            </ChipRow>
           }
           renderItem={(stack) => (
             <StackPickerRow

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { SheetBody } from '@/components/SheetBody';
 import { TextField } from '@/components/TextField';
 import { inviteCodeSchema, teamNameSchema } from '@/domain/accountSchemas';
 import { useAccountStore } from '@/hooks/useAccountStore';
@@ -50,15 +51,17 @@ export function TeamFormSheet({ action, onClose }: TeamFormSheetProps): ReactEle
   });
   return (
     <Sheet isVisible title={title} onClose={onClose}>
-      {serviceError !== null && <Notice tone="red" message={serviceError} />}
-      <TextField
-        {...field}
-        {...getFieldProps(form, 'text')}
-        autoFocus
-        autoCorrect={false}
-        enterKeyHint="go"
-        onSubmitEditing={() => form.submitForm()}
-      />
+      <SheetBody>
+        {serviceError !== null && <Notice tone="red" message={serviceError} />}
+        <TextField
+          {...field}
+          {...getFieldProps(form, 'text')}
+          autoFocus
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={() => form.submitForm()}
+        />
+      </SheetBody>
       <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
     </Sheet>
   );

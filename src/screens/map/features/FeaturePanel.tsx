@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button, ButtonRow } from '@/components/Button';
 import { DividedRows } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
+import { SheetBody } from '@/components/SheetBody';
 import { StatBoxes } from '@/components/StatBoxes';
 import { LIMITS } from '@/domain/limits';
 import { useOpenDirections } from '@/hooks/useOpenDirections';
@@ -15,7 +16,7 @@ import type { Layer, LayerFeature } from '@/layers/layerTypes';
 
 import { getFeatureTitle } from '../featureKinds';
 import { LayerSwatch } from '../layers/LayerSwatch';
-import { MapPanel, PanelBody } from '../MapPanel';
+import { MapPanel } from '../MapPanel';
 import { listFeatureStats } from './featureStats';
 
 interface FeaturePanelProps {
@@ -51,7 +52,7 @@ export function FeaturePanel({ layer, feature, onClose }: FeaturePanelProps): Re
       leading={<LayerSwatch layer={layer} kind={kind} />}
       onClose={onClose}
     >
-      <PanelBody key={`${layer.id}/${feature.id}`}>
+      <SheetBody key={`${layer.id}/${feature.id}`}>
         <StatBoxes stats={stats} />
         {description !== '' && <AppText selectable>{description}</AppText>}
         {attributes.length > 0 && (
@@ -61,7 +62,7 @@ export function FeaturePanel({ layer, feature, onClose }: FeaturePanelProps): Re
             ))}
           </DividedRows>
         )}
-      </PanelBody>
+      </SheetBody>
       {kind === 'polygon' ? (
         <ButtonRow>
           {navigateButton}

@@ -4,10 +4,11 @@ import { AppText } from '@/components/AppText';
 import { Button, ButtonRow } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { Notice } from '@/components/Notice';
+import { SheetBody } from '@/components/SheetBody';
 import { useLayers } from '@/hooks/useLayers';
 import type { ImportState, Layer } from '@/layers/layerTypes';
 
-import { MapPanel, PanelBody } from '../MapPanel';
+import { MapPanel } from '../MapPanel';
 import { ImportSummaryPanel } from './ImportSummaryPanel';
 import { usePickLayerFile } from './usePickLayerFile';
 
@@ -41,12 +42,12 @@ export function ImportOutcomePanel(props: ImportOutcomePanelProps): ReactElement
           leading={<IconTile icon="copy-outline" tone="amber" />}
           onClose={cancelImport}
         >
-          <PanelBody>
+          <SheetBody>
             <AppText>
               Replace “{importState.layerName}” with this file and keep its settings, or add the
               file as a second layer?
             </AppText>
-          </PanelBody>
+          </SheetBody>
           <ButtonRow>
             <Button
               label="Keep both"
@@ -65,9 +66,9 @@ export function ImportOutcomePanel(props: ImportOutcomePanelProps): ReactElement
           leading={<IconTile icon="document-outline" tone="red" />}
           onClose={dismissImportResult}
         >
-          <PanelBody>
+          <SheetBody>
             <Notice tone="red" message={importState.message} />
-          </PanelBody>
+          </SheetBody>
           <Button label="Choose another file" onPress={pickLayerFile} />
         </MapPanel>
       );

@@ -3,12 +3,13 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Button, ButtonRow } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { Notice } from '@/components/Notice';
+import { SheetBody } from '@/components/SheetBody';
 import { StatBoxes, type Stat } from '@/components/StatBoxes';
 import { formatCount, formatNumber } from '@/domain/format';
 import type { Layer } from '@/layers/layerTypes';
 
 import { listLayerParts } from '../layers/layerTexts';
-import { MapPanel, PanelBody } from '../MapPanel';
+import { MapPanel } from '../MapPanel';
 import { ImportNotices } from './ImportNotices';
 
 interface ImportSummaryPanelProps {
@@ -37,7 +38,7 @@ export function ImportSummaryPanel(props: ImportSummaryPanelProps): ReactElement
       leading={<IconTile icon="checkmark-circle" />}
       onClose={onClose}
     >
-      <PanelBody>
+      <SheetBody>
         <StatBoxes stats={stats} />
         <ImportNotices notices={notices} />
         {notices.length === 0 && (
@@ -49,7 +50,7 @@ export function ImportSummaryPanel(props: ImportSummaryPanelProps): ReactElement
             message="Some folders are hidden. Switch them on in the layer’s settings."
           />
         )}
-      </PanelBody>
+      </SheetBody>
       <ButtonRow>
         <Button label="Layer settings" variant="secondary" onPress={onOpenSettings} />
         <Button label="Done" onPress={onClose} />

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DividedRows } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
+import { SheetBody } from '@/components/SheetBody';
 import { SPACING } from '@/constants/theme';
 import { formatCount, formatDate, joinLabels } from '@/domain/format';
 import { useLayers } from '@/hooks/useLayers';
@@ -14,7 +15,7 @@ import { getMainKind } from '@/layers/style/featurePaint';
 
 import { FeatureListSheet } from '../features/FeatureListSheet';
 import { ImportNotices } from '../import/ImportNotices';
-import { MapPanel, PanelBody } from '../MapPanel';
+import { MapPanel } from '../MapPanel';
 import { LabelFieldRow } from './LabelFieldRow';
 import { LayerColorPicker } from './LayerColorPicker';
 import { LayerOrderRow } from './LayerOrderRow';
@@ -53,7 +54,7 @@ export function LayerSettingsPanel(props: LayerSettingsPanelProps): ReactElement
       onBack={onBack}
       onClose={onClose}
     >
-      <PanelBody>
+      <SheetBody>
         <ActionTiles
           actions={[
             {
@@ -122,7 +123,7 @@ export function LayerSettingsPanel(props: LayerSettingsPanelProps): ReactElement
           variant="dangerText"
           onPress={() => requestRemoval(settings.name)}
         />
-      </PanelBody>
+      </SheetBody>
       {openSheet === 'rename' && (
         <RenameLayerSheet
           currentName={settings.name}

@@ -4,13 +4,14 @@ import { Button } from '@/components/Button';
 import { DividedRows } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
+import { SheetBody } from '@/components/SheetBody';
 import { useToast } from '@/hooks/useFeedback';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLayers, useLayerSelector } from '@/hooks/useLayers';
 
 import { ImportProgressCard } from '../import/ImportProgressCard';
 import { usePickLayerFile } from '../import/usePickLayerFile';
-import { MapPanel, PanelBody } from '../MapPanel';
+import { MapPanel } from '../MapPanel';
 import { BaseMapChips } from './BaseMapChips';
 import { LayerRow, UnreadableLayerRow } from './LayerRow';
 
@@ -37,7 +38,7 @@ export function LayersPanel({ onOpenSettings, onClose }: LayersPanelProps): Reac
   return (
     <MapPanel title="Layers" accessory={<BaseMapChips />} onClose={onClose}>
       <ImportProgressCard />
-      <PanelBody>
+      <SheetBody>
         {!isOnline && (
           <Notice
             tone="neutral"
@@ -73,7 +74,7 @@ export function LayersPanel({ onOpenSettings, onClose }: LayersPanelProps): Reac
             message="Import a KML or KMZ file of compartments, roads or a plan. It stays on this phone."
           />
         )}
-      </PanelBody>
+      </SheetBody>
       <Button label="Import layer" icon="add" isDisabled={isImporting} onPress={pickLayerFile} />
     </MapPanel>
   );

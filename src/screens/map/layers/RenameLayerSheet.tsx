@@ -5,6 +5,7 @@ import { object } from 'yup';
 import { Button } from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import { Sheet } from '@/components/Sheet';
+import { SheetBody } from '@/components/SheetBody';
 import { TextField } from '@/components/TextField';
 import { createTextSchema } from '@/domain/fieldSchemas';
 import { LIMITS } from '@/domain/limits';
@@ -29,15 +30,17 @@ export function RenameLayerSheet(props: RenameLayerSheetProps): ReactElement {
     },
   });
   return (
-    <Sheet isVisible title="Rename layer" onClose={props.onClose}>
-      <TextField
-        {...getFieldProps(formik, 'name')}
-        label="Layer name"
-        autoFocus
-        selectTextOnFocus
-        enterKeyHint="done"
-        onSubmitEditing={formik.submitForm}
-      />
+    <Sheet isVisible title="Rename layer" hasChanges={formik.dirty} onClose={props.onClose}>
+      <SheetBody>
+        <TextField
+          {...getFieldProps(formik, 'name')}
+          label="Layer name"
+          autoFocus
+          selectTextOnFocus
+          enterKeyHint="done"
+          onSubmitEditing={formik.submitForm}
+        />
+      </SheetBody>
       <Button label="Save" onPress={formik.submitForm} />
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { DividedRows } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { ReadOnlyNotice } from '@/components/ReadOnlyNotice';
 import { Sheet } from '@/components/Sheet';
+import { SheetBody } from '@/components/SheetBody';
 import type { Compartment } from '@/domain/records';
 
 import { KIND_LABELS } from './compartmentEditing';
@@ -21,11 +22,13 @@ export function CompartmentDetailSheet({
 }: CompartmentDetailSheetProps): ReactElement {
   return (
     <Sheet isVisible title={`Compartment ${compartment.code}`} onClose={onClose}>
-      <DividedRows>
-        <DetailRow label="Name" value={compartment.name || '—'} />
-        <DetailRow label="Kind" value={KIND_LABELS[compartment.kind]} />
-      </DividedRows>
-      <ReadOnlyNotice record={compartment} recordName="compartment" />
+      <SheetBody>
+        <DividedRows>
+          <DetailRow label="Name" value={compartment.name || '—'} />
+          <DetailRow label="Kind" value={KIND_LABELS[compartment.kind]} />
+        </DividedRows>
+        <ReadOnlyNotice record={compartment} recordName="compartment" />
+      </SheetBody>
       <DeleteCompartmentButton compartment={compartment} onDeleted={onClose} />
     </Sheet>
   );

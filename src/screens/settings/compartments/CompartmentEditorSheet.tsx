@@ -1,19 +1,18 @@
 import { useFormik } from 'formik';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
+import { SheetBody } from '@/components/SheetBody';
 import { TextField } from '@/components/TextField';
-import { SPACING } from '@/constants/theme';
 import { canEditRecord } from '@/domain/permissions';
 import type { Compartment } from '@/domain/records';
-import { useConfirm, useToast } from '@/hooks/useFeedback';
+import { useToast } from '@/hooks/useFeedback';
 import { useTeamSession } from '@/hooks/useTeamSession';
-import { DISCARD_CONFIRMATION } from '@/hooks/useUnsavedChangesPrompt';
 
 import {
   createCompartmentSchema,
@@ -42,7 +41,6 @@ export function CompartmentEditorSheet({
   onClose,
 }: CompartmentEditorSheetProps): ReactElement {
   const { records, user } = useTeamSession();
-  const confirm = useConfirm();
   const toast = useToast();
   const nameInput = useRef<TextInput>(null);
   const { code = '', name = '', kind = 'standing' } = compartment ?? {};
@@ -63,17 +61,14 @@ export function CompartmentEditorSheet({
     compartment !== undefined &&
     listCompartmentRecords(records, compartment).some((record) => !canEditRecord(record, user.id));
 
-  async function closeUnlessEdited(): Promise<void> {
-    if (!form.dirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
-  }
-
   return (
     <Sheet
       isVisible
       title={compartment ? `Compartment ${code}` : 'New compartment'}
-      onClose={closeUnlessEdited}
+      hasChanges={form.dirty}
+      onClose={onClose}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      <SheetBody>
         <TextField
           label="Code"
           placeholder="Such as 112"
@@ -98,10 +93,8 @@ export function CompartmentEditorSheet({
         />
         <AppText variant="secondary">Production is tracked for standing compartments.</AppText>
         {compartment && <DeleteCompartmentButton compartment={compartment} onDeleted={onClose} />}
-      </ScrollView>
+      </SheetBody>
       <Button label="Save" isBusy={form.isSubmitting} onPress={form.submitForm} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: SPACING.md } });

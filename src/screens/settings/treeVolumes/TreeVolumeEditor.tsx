@@ -100,7 +100,6 @@ export function TreeVolumeEditor({ focusedClassCm }: { focusedClassCm?: number }
               unit="m³"
               autoFocus={classCm === focusedClassCm}
               enterKeyHint="next"
-              submitBehavior="submit"
               onSubmitEditing={() => focusClass(classesCm[index + 1])}
               style={styles.field}
             />

@@ -84,3 +84,13 @@ test('names the piece limit of a full stack', async () => {
   expect(screen.getByText(/^A stack holds at most 2,000 pieces/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Add piece')).toBeDisabled();
 });
+
+test('closing a changed piece asks before the change is lost', async () => {
+  await startLogStack();
+  await addPiece('30');
+  await pressControl(/^Edit piece 1,/);
+  await runAndSettle(() => fireEvent.changeText(screen.getByDisplayValue('30'), '20'));
+  await pressControl('Close');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});

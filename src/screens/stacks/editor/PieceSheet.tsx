@@ -1,10 +1,10 @@
 import { useFormik } from 'formik';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
-import { SPACING } from '@/constants/theme';
+import { SheetBody } from '@/components/SheetBody';
 import type { LogPiece } from '@/domain/records';
 import type { PieceValues } from '@/domain/stacks/stackFormValues';
 import { parsePiece } from '@/domain/stacks/stackMeasurement';
@@ -34,10 +34,10 @@ export function PieceSheet({ index, piece, onReplace, onClose }: PieceSheetProps
     },
   });
   return (
-    <Sheet isVisible title={`Piece ${index + 1}`} onClose={onClose}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+    <Sheet isVisible title={`Piece ${index + 1}`} hasChanges={form.dirty} onClose={onClose}>
+      <SheetBody>
         <PieceFields form={form} diameterInput={diameterInput} onSubmit={form.submitForm} />
-      </ScrollView>
+      </SheetBody>
       <ButtonRow>
         <Button label="Remove piece" variant="dangerText" onPress={() => onReplace([])} />
         <Button label="Update piece" onPress={form.submitForm} />
@@ -45,5 +45,3 @@ export function PieceSheet({ index, piece, onReplace, onClose }: PieceSheetProps
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: SPACING.md } });

@@ -5,6 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import { Sheet } from '@/components/Sheet';
+import { SheetBody } from '@/components/SheetBody';
 import { TextField } from '@/components/TextField';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import type { TallyRow } from '@/domain/records';
@@ -14,8 +15,7 @@ import {
   ROW_FORM_SCHEMA,
   type RowValues,
 } from '@/domain/tally/rowForm';
-import { useConfirm, useToast } from '@/hooks/useFeedback';
-import { DISCARD_CONFIRMATION } from '@/hooks/useUnsavedChangesPrompt';
+import { useToast } from '@/hooks/useFeedback';
 
 import { formatRowName } from './counterStatus';
 
@@ -28,7 +28,6 @@ interface RowSheetProps {
 /** Takes a typed count and an optional height for one species and class. */
 export function RowSheet({ row, onSave, onClose }: RowSheetProps): ReactElement {
   const toast = useToast();
-  const confirm = useConfirm();
   const heightInput = useRef<TextInput>(null);
   const form = useFormik({
     initialValues: createRowForm(row),
@@ -43,36 +42,33 @@ export function RowSheet({ row, onSave, onClose }: RowSheetProps): ReactElement 
     },
   });
 
-  async function requestClose(): Promise<void> {
-    if (!form.dirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
-  }
-
   return (
-    <Sheet title={formatRowName(row)} isVisible onClose={() => void requestClose()}>
-      <View style={styles.fields}>
-        <TextField
-          {...getFieldProps(form, 'count')}
-          label="Trees"
-          isNumeric
-          inputMode="numeric"
-          autoFocus
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => heightInput.current?.focus()}
-          style={styles.field}
-        />
-        <TextField
-          {...getFieldProps(form, 'heightM')}
-          ref={heightInput}
-          label="Height"
-          hint="Optional"
-          unit="m"
-          isNumeric
-          enterKeyHint="done"
-          onSubmitEditing={() => void form.submitForm()}
-          style={styles.field}
-        />
-      </View>
+    <Sheet title={formatRowName(row)} isVisible hasChanges={form.dirty} onClose={onClose}>
+      <SheetBody>
+        <View style={styles.fields}>
+          <TextField
+            {...getFieldProps(form, 'count')}
+            label="Trees"
+            isNumeric
+            inputMode="numeric"
+            autoFocus
+            enterKeyHint="next"
+            onSubmitEditing={() => heightInput.current?.focus()}
+            style={styles.field}
+          />
+          <TextField
+            {...getFieldProps(form, 'heightM')}
+            ref={heightInput}
+            label="Height"
+            hint="Optional"
+            unit="m"
+            isNumeric
+            enterKeyHint="done"
+            onSubmitEditing={() => void form.submitForm()}
+            style={styles.field}
+          />
+        </View>
+      </SheetBody>
       <Button
         label="Save"
         isBusy={form.isSubmitting}
