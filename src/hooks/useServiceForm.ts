@@ -1,5 +1,5 @@
 import { useFormik, type FormikProps, type FormikValues } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { Schema } from 'yup';
 
 import { getErrorMessage } from '@/domain/errors';
@@ -17,13 +17,19 @@ export function useServiceForm<Values extends FormikValues>({
   submit,
 }: ServiceFormOptions<Values>): { form: FormikProps<Values>; serviceError: string | null } {
   const [serviceError, setServiceError] = useState<string | null>(null);
+  const pendingCall = useRef<Promise<void> | null>(null);
+
+  async function callService(values: Values): Promise<void> {
+    setServiceError(null);
+    await submit(values).catch((error: unknown) => setServiceError(getErrorMessage(error)));
+    pendingCall.current = null;
+  }
+
   const form = useFormik({
     initialValues,
     validationSchema: schema,
-    async onSubmit(values) {
-      setServiceError(null);
-      await submit(values).catch((error: unknown) => setServiceError(getErrorMessage(error)));
-    },
+    // The keyboard's Go key still submits while the button is busy.
+    onSubmit: (values) => (pendingCall.current ??= callService(values)),
   });
   return { form, serviceError };
 }

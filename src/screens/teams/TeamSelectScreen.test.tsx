@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@dev/testing/createTestServices';
 import { createTestTeam } from '@dev/testing/createTestTeam';
-import { renderApp } from '@dev/testing/renderApp';
+import { renderApp, runAndSettle } from '@dev/testing/renderApp';
 import { enterText, pressControl } from '@dev/testing/userActions';
 
 function createNewUserDevice() {
@@ -52,4 +52,18 @@ test('a failed team download can be retried', async () => {
   await pressControl('Try again');
 
   expect(screen.getByText('No team yet')).toBeOnTheScreen();
+});
+
+test('the Go key creates no second team while the first request runs', async () => {
+  const { services } = createNewUserDevice();
+  const createTeam = jest
+    .spyOn(services.teamApi, 'createTeam')
+    .mockReturnValue(new Promise(() => {}));
+  await renderApp(services);
+  await pressControl('Create a team');
+  await enterText('Team name', 'North Forest');
+  await pressControl('Create team');
+  await runAndSettle(() => void fireEvent(screen.getByLabelText('Team name'), 'submitEditing'));
+
+  expect(createTeam).toHaveBeenCalledTimes(1);
 });

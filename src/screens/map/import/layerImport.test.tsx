@@ -128,3 +128,15 @@ test('the file that launched the app is imported on the Map tab', async () => {
   });
   expect(await screen.findByText('Layer imported')).toBeOnTheScreen();
 });
+
+test('a double tap on Import layer opens one picker', async () => {
+  const { services } = await renderMap();
+  const pickFile = jest
+    .spyOn(services.filePicker, 'pickFile')
+    .mockReturnValue(new Promise(() => {}));
+  await pressControl('Layers');
+  await pressControl('Import layer');
+  await pressControl('Import layer');
+
+  expect(pickFile).toHaveBeenCalledTimes(1);
+});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildCompartment, buildShipment, buildStack } from '@dev/testing/recordBuilders';
 import { renderTeam, restartApp, runAndSettle } from '@dev/testing/renderApp';
@@ -78,6 +79,15 @@ test('"Save and next" increments the number, keeps the description and clears th
   expect(screen.getByLabelText('Stack number')).toHaveDisplayValue('A-10');
   expect(screen.getByLabelText('Species: Beech')).toBeOnTheScreen();
   expect(screen.getByLabelText('Length')).toHaveDisplayValue('');
+});
+
+test('a double tap on "Save and next" still reports the stack as saved', async () => {
+  await renderTeam();
+  await enterFirewoodStack();
+  await pressControl('Save and next');
+  await pressControl('Save and next');
+
+  expect(screen.getByText('Saved stack A-12')).toBeOnTheScreen();
 });
 
 test('keeps the form and shows the error when storage is full', async () => {
@@ -168,4 +178,13 @@ test('saves the captured position with its accuracy', async () => {
   await pressControl(/^Stack A-12,/);
 
   expect(screen.getByText('40.61284, 31.59517 · ±4 m')).toBeOnTheScreen();
+});
+
+test('opening a picker closes the keyboard', async () => {
+  await renderTeam();
+  await pressControl('New stack');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await pressControl(/^Species: /);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -106,7 +106,8 @@ export function StackEditorScreen({
                 <Button
                   label="Save and next"
                   variant="secondary"
-                  isDisabled={form.isSubmitting}
+                  // The second tap of a double tap would report the next, empty stack as not saved.
+                  isDisabled={form.isSubmitting || !form.dirty}
                   onPress={() => saveAndRun(startNextStack)}
                 />
                 {saveButton}
