@@ -34,6 +34,26 @@ test('Team Select without a team', async () => {
   await captureScreenshot(page, 'account-join-error');
 });
 
+test('Team Select while the teams load', async () => {
+  const page = await openApp();
+  await page.evaluate((account) => {
+    window.preview.services.teamApi.listTeams = () => new Promise(() => {});
+    return window.preview.services.auth.signIn(account);
+  }, DEMO_ACCOUNTS.member);
+  await findText(page, 'Looking for your teams…').waitFor();
+  await captureScreenshot(page, 'account-teams-loading');
+});
+
+test('the launch screen', async () => {
+  const page = await openApp({ account: DEMO_ACCOUNTS.member, teamName: null });
+  await page.evaluate(() => {
+    window.preview.services.storage.getAllKeys = () => new Promise(() => {});
+  });
+  await findText(page, DEMO_TEAM_NAME).click();
+  await page.getByLabel('Opening Sterwood').waitFor();
+  await captureScreenshot(page, 'account-launch');
+});
+
 test('Team Select offline', async () => {
   const page = await openApp({ account: DEMO_ACCOUNTS.member, teamName: null });
   await findText(page, DEMO_TEAM_NAME).waitFor();

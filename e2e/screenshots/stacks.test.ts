@@ -1,4 +1,4 @@
-import { DEMO_ACCOUNTS } from '@dev/demo/demoAccounts';
+import { DEMO_ACCOUNTS, DEMO_TEAM_NAME } from '@dev/demo/demoAccounts';
 import { createDemoRecords } from '@dev/demo/records/createDemoRecords';
 
 import { findText, openApp, reopenApp } from '../support/app';
@@ -87,4 +87,14 @@ test('an empty team with a long name, offline', async () => {
   await saveFirewoodStack(page, 'ALADAĞ-2027/NORTH-LANDING-0001');
   await findText(page, /^Saved stack/).waitFor({ state: 'hidden' });
   await captureScreenshot(page, 'stacks-offline');
+});
+
+test('the first download of a team', async () => {
+  const page = await openApp({ account: DEMO_ACCOUNTS.member, teamName: null });
+  await page.evaluate(() => {
+    window.preview.services.remoteRecords.pullRecords = () => new Promise(() => {});
+  });
+  await findText(page, DEMO_TEAM_NAME).click();
+  await findText(page, 'Downloading your team’s stacks…').waitFor();
+  await captureScreenshot(page, 'stacks-loading');
 });
