@@ -94,6 +94,21 @@ describe('camera', () => {
     expectCameraAt({ lat: 40.603, lng: 31.61 });
   });
 
+  test('it starts on the top layer even if a fix arrives before the layers have loaded', async () => {
+    let finishLoading;
+    await renderMap({
+      layerFiles: [PLAN_FILE],
+      prepare({ files, location }) {
+        location.setPosition({ ...INSIDE_112, lat: 41 });
+        const loading = new Promise((resolve) => (finishLoading = resolve));
+        const { readText } = files;
+        files.readText = (path) => loading.then(() => readText(path));
+      },
+    });
+    await runAndSettle(finishLoading);
+    expectCameraAt({ lat: 40.603, lng: 31.61 });
+  });
+
   test('on an empty map it moves to the first fix, and to no later one', async () => {
     const { services } = await renderMap();
     await runAndSettle(() => services.location.setPosition(INSIDE_112));

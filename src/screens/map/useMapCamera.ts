@@ -38,18 +38,19 @@ function useContentBounds(): () => Bounds | null {
 }
 
 /**
- * Starts on the team's work, or else on the user, as soon as either is known. After that the
- * camera moves only on request.
+ * Starts on the team's work, or else on the user, once the stored layers have loaded. After that
+ * the camera moves only on request.
  */
 export function useMapCamera(
   viewport: Viewport,
   userPosition: Coordinates | null,
 ): MapCameraControls {
   const getContentBounds = useContentBounds();
+  const areLayersLoaded = useLayers('isLoaded');
   const [camera, setCamera] = useState<MapCamera | null>(null);
   const panelViewport = { ...viewport, coveredBottom: getDetailPanelHeight(viewport) };
 
-  if (!camera) {
+  if (!camera && areLayersLoaded) {
     const bounds = getContentBounds() ?? getPositionBounds([userPosition]);
     if (bounds) setCamera(fitCamera(bounds, viewport));
   }
