@@ -17,7 +17,7 @@ function createConflictingRecords(context) {
   const records = createDemoRecords(context);
   const [memberShipment, ownerShipment] = records.shipments.slice(-2);
   ownerShipment.plate = '14 DEK 9071 / 14 TR 2204';
-  ownerShipment.destination = 'Kastamonu Entegre Ağaç Sanayi ve Ticaret, Gebze factory, gate 3';
+  ownerShipment.destination = 'Western Black Sea integrated board works, Gebze factory, gate 3';
   ownerShipment.lines.push({ ...memberShipment.lines[0], addedAt: context.now });
   return records;
 }
