@@ -5,7 +5,7 @@ import type { CollectionName } from '@/domain/records';
 import { useConfirm, useToast } from './useFeedback';
 import { useTeamSession } from './useTeamSession';
 
-interface Deletion {
+export interface Deletion {
   collection: CollectionName;
   id: string;
   /** Such as "stack A-12". */

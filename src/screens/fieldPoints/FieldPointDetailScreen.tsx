@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import type { TeamScreenProps } from '@/app/routes';
 import { ActionTiles } from '@/components/ActionTiles';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card, RowCard } from '@/components/Card';
+import { DeleteRecordButton } from '@/components/DeleteRecordButton';
 import { DetailRow } from '@/components/DetailRow';
 import { MiniMap } from '@/components/map/MiniMap';
 import { formatAccuracy, formatCoordinates } from '@/components/map/positionTexts';
@@ -16,9 +16,8 @@ import { Screen, ScrollBody } from '@/components/Screen';
 import { MAX_SHRINKING_TITLE_LENGTH, ScreenHeader } from '@/components/ScreenHeader';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { formatDateTime, joinLabels } from '@/domain/format';
-import { canDeleteRecord, canEditRecord } from '@/domain/permissions';
+import { canEditRecord } from '@/domain/permissions';
 import { useContainingFeature } from '@/hooks/useContainingFeature';
-import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { useOpenDirections } from '@/hooks/useOpenDirections';
 import { useRecord } from '@/hooks/useRecords';
 import { useTeam } from '@/hooks/useTeam';
@@ -30,11 +29,10 @@ export function FieldPointDetailScreen({
   route,
 }: TeamScreenProps<'FieldPointDetail'>): ReactElement {
   const { fieldPointId } = route.params;
-  const { team, user, getMemberName } = useTeam();
+  const { user, getMemberName } = useTeam();
   const point = useRecord('fieldPoints', fieldPointId);
   const feature = useContainingFeature(point?.position ?? null);
   const openDirections = useOpenDirections();
-  const deleteRecord = useDeleteRecord();
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
 
   if (!point) return <MissingRecordScreen recordName={RECORD_NAME} />;
@@ -44,15 +42,6 @@ export function FieldPointDetailScreen({
 
   function showOnMap(): void {
     navigation.popTo('Tabs', { screen: 'Map', params: { center: { ...position } } });
-  }
-
-  function deletePoint(): void {
-    void deleteRecord({
-      collection: 'fieldPoints',
-      id: fieldPointId,
-      recordName: RECORD_NAME,
-      message: `“${label}” and its photos are removed for everyone in your team.`,
-    });
   }
 
   return (
@@ -105,14 +94,13 @@ export function FieldPointDetailScreen({
           <DetailRow label="Recorded by" value={getMemberName(point.createdBy)} />
           <DetailRow label="Recorded on" value={formatDateTime(point.createdAt)} />
         </RowCard>
-        {canDeleteRecord(point, user.id, team) && (
-          <Button
-            label="Delete field point"
-            variant="dangerText"
-            icon="trash-outline"
-            onPress={deletePoint}
-          />
-        )}
+        <DeleteRecordButton
+          label="Delete field point"
+          collection="fieldPoints"
+          record={point}
+          recordName={RECORD_NAME}
+          message={`“${label}” and its photos are removed for everyone in your team.`}
+        />
       </ScrollBody>
       <AddPhotoSheet
         recordType="point"

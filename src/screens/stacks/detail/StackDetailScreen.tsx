@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { TeamScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card, RowCard } from '@/components/Card';
+import { DeleteRecordButton } from '@/components/DeleteRecordButton';
 import { DetailRow } from '@/components/DetailRow';
 import { ListCard } from '@/components/ListCard';
 import { MiniMap } from '@/components/map/MiniMap';
@@ -18,10 +18,8 @@ import { SyncBadge } from '@/components/sync/SyncBadge';
 import { VolumeWell } from '@/components/VolumeWell';
 import { PRODUCT_COLORS } from '@/constants/products';
 import { formatCount, formatDateTime, joinLabels } from '@/domain/format';
-import { canDeleteRecord } from '@/domain/permissions';
 import { describeShipment } from '@/domain/shipments';
 import { useCompartments } from '@/hooks/useCompartments';
-import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { useRecord } from '@/hooks/useRecords';
 import { useStackAssignments } from '@/hooks/useStackAssignments';
 import { useStackNumberIndex } from '@/hooks/useStackNumberIndex';
@@ -40,19 +38,13 @@ export function StackDetailScreen({
   const shipment = useStackAssignments().get(stackId);
   const compartments = useCompartments();
   const numberIndex = useStackNumberIndex();
-  const { team, user, getMemberName } = useTeam();
-  const deleteRecord = useDeleteRecord();
+  const { getMemberName } = useTeam();
   if (!stack) return <MissingRecordScreen recordName="stack" />;
 
   const { position, pieces } = stack;
-  const deletion = {
-    collection: 'stacks',
-    id: stackId,
-    recordName: `stack ${stack.number}`,
-    message: shipment
-      ? `This stack is already shipped. Its shipment (${describeShipment(shipment)}) keeps it on the load list, but it is deleted for the whole team.`
-      : 'It is deleted for the whole team, with its photos.',
-  } as const;
+  const deletionMessage = shipment
+    ? `This stack is already shipped. Its shipment (${describeShipment(shipment)}) keeps it on the load list, but it is deleted for the whole team.`
+    : 'It is deleted for the whole team, with its photos.';
 
   return (
     <Screen>
@@ -116,14 +108,13 @@ export function StackDetailScreen({
           <DetailRow label="Recorded by" value={getMemberName(stack.createdBy)} />
           <DetailRow label="Recorded on" value={formatDateTime(stack.createdAt)} />
         </RowCard>
-        {canDeleteRecord(stack, user.id, team) && (
-          <Button
-            label="Delete stack"
-            icon="trash-outline"
-            variant="dangerText"
-            onPress={() => deleteRecord(deletion)}
-          />
-        )}
+        <DeleteRecordButton
+          label="Delete stack"
+          collection="stacks"
+          record={stack}
+          recordName={`stack ${stack.number}`}
+          message={deletionMessage}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
 import { Card, RowCard } from '@/components/Card';
+import { DeleteRecordButton } from '@/components/DeleteRecordButton';
 import { DetailRow } from '@/components/DetailRow';
 import { EmptyState } from '@/components/EmptyState';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { formatCount, formatDateTime } from '@/domain/format';
-import { canDeleteRecord, canEditRecord } from '@/domain/permissions';
+import { canEditRecord } from '@/domain/permissions';
 import type { LocalRecord } from '@/domain/records';
 import type { ClassStepCm } from '@/domain/tally/diameterClasses';
 import { calculateDiameterDistribution, countTrees } from '@/domain/tally/tallyTotals';
-import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { useToast } from '@/hooks/useFeedback';
 import { useTeam } from '@/hooks/useTeam';
 import { useTeamSession } from '@/hooks/useTeamSession';
@@ -27,9 +26,8 @@ interface TallySummaryProps {
 
 export function TallySummary({ tally, onOpenTreeVolumes }: TallySummaryProps): ReactElement {
   const { records } = useTeamSession();
-  const { team, user, getMemberName } = useTeam();
+  const { user, getMemberName } = useTeam();
   const toast = useToast();
-  const deleteRecord = useDeleteRecord();
   const treeCount = countTrees(tally.rows);
 
   function changeClassStep(classStepCm: ClassStepCm): void {
@@ -39,15 +37,6 @@ export function TallySummary({ tally, onOpenTreeVolumes }: TallySummaryProps): R
         countTrees(rows) === 0 ? { classStepCm, rows: [] } : {},
       )
       .catch((error: unknown) => toast.showError('Could not change the step.', error));
-  }
-
-  function deleteTally(): void {
-    void deleteRecord({
-      collection: 'tallies',
-      id: tally.id,
-      recordName: 'tally',
-      message: `The team loses this count of ${formatCount(treeCount, 'tree')}. A production target imported from it is kept.`,
-    });
   }
 
   return (
@@ -77,14 +66,13 @@ export function TallySummary({ tally, onOpenTreeVolumes }: TallySummaryProps): R
         <DetailRow label="Class step" value={`${tally.classStepCm} cm`} />
         <DetailRow label="Backup" value={<SyncBadge syncState={tally.syncState} />} />
       </RowCard>
-      {canDeleteRecord(tally, user.id, team) && (
-        <Button
-          label="Delete tally"
-          icon="trash-outline"
-          variant="dangerText"
-          onPress={deleteTally}
-        />
-      )}
+      <DeleteRecordButton
+        label="Delete tally"
+        collection="tallies"
+        record={tally}
+        recordName="tally"
+        message={`The team loses this count of ${formatCount(treeCount, 'tree')}. A production target imported from it is kept.`}
+      />
     </>
   );
 }
